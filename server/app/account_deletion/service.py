@@ -1,0 +1,45 @@
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.auth.sessions import revoke_all_sessions
+from app.core.clock import get_current_time
+from app.orders.models import Actor, Order, OrderAction, OrderStatus
+from app.orders.service import apply_transition
+from app.orders.summaries import PARTY_ID
+from app.orders.transitions import get_party
+from app.points.service import close_wallet
+from app.users.schemas import UserProfile
+from app.users.service import lock_user
+
+CANCEL_UNDISPATCHED = {
+    OrderStatus.REQUESTED: OrderAction.CANCEL,
+    OrderStatus.ACCEPTED: OrderAction.CANCEL,
+}
+ACTIONS_ON_DELETION = {
+    Actor.REQUESTER: CANCEL_UNDISPATCHED,
+    # A deleted dealer can submit no POD, so an operator finishes the orders on the road.
+    Actor.DEALER: {**CANCEL_UNDISPATCHED, OrderStatus.DISPATCHED: OrderAction.FLAG_MISSING_POD},
+}
+
+
+async def resolve_waiting_orders(session: AsyncSession, user: UserProfile) -> None:
+    party = get_party(user.role)
+    action_by_status = ACTIONS_ON_DELETION[party]
+    orders = await session.exec(
+        select(Order)
+        .where(PARTY_ID[party] == user.id, col(Order.status).in_(list(action_by_status)))
+        .order_by(col(Order.id))
+        .with_for_update(key_share=True)
+    )
+    for order in orders.all():
+        await apply_transition(session, order, Actor.SYSTEM, action_by_status[order.status])
+
+
+async def delete_account(session: AsyncSession, profile: UserProfile) -> None:
+    # The user's row is locked first: order creation waits on it, and then sees the deletion.
+    user = await lock_user(session, profile.id)
+    user.phone = user.name = user.business_name = None
+    user.deleted_at = get_current_time()
+    await resolve_waiting_orders(session, profile)
+    await close_wallet(session, profile.id)
+    await revoke_all_sessions(session, profile)

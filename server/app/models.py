@@ -1,0 +1,14 @@
+"""Registers every table, for entry points that do not import the routers."""
+
+from sqlmodel import SQLModel
+
+import app.auth.models
+import app.catalog.models
+import app.deliveries.models
+import app.notifications.models
+import app.orders.models
+import app.points.models
+import app.redemptions.models
+import app.users.models  # noqa: F401
+
+metadata = SQLModel.metadata

@@ -1,0 +1,40 @@
+"""Development entry point: python -m dev"""
+
+import shutil
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from app.core.settings import load_settings
+from dev.database import drop_database, prepare_database
+from dev.settings import SERVER_DIRECTORY, DevSettings
+
+
+def main(
+    reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
+    reload: Annotated[bool, typer.Option(help="Restart when a source file changes.")] = True,
+    host: Annotated[str, typer.Option(help="The default lets a phone connect.")] = "0.0.0.0",
+) -> None:
+    """Serve the API with stand-in gateways and demo data. Reads DATABASE_URL and PORT."""
+    settings = load_settings(DevSettings)
+    if reset:
+        drop_database(settings)
+        shutil.rmtree(settings.get_media_directory(), ignore_errors=True)
+    prepare_database(settings)
+    typer.echo(f"API: http://localhost:{settings.port}")
+    uvicorn.run(
+        "dev.app_factory:create_dev_app",
+        factory=True,
+        host=host,
+        port=settings.port,
+        # Async psycopg cannot run on the default event loop of Windows.
+        loop="asyncio:SelectorEventLoop",
+        reload=reload,
+        reload_dirs=[str(SERVER_DIRECTORY / name) for name in ("app", "dev")] if reload else None,
+        access_log=False,
+    )
+
+
+if __name__ == "__main__":
+    typer.run(main)
