@@ -1,5 +1,6 @@
 """Development entry point: python -m dev"""
 
+import asyncio
 import shutil
 from typing import Annotated
 
@@ -8,6 +9,9 @@ import uvicorn
 
 from app.core.settings import load_settings
 from dev.database import drop_database, prepare_database
+from dev.demo.loader import load_demo_data
+from dev.demo.users import format_logins
+from dev.gateways import DirectoryMediaStore
 from dev.settings import SERVER_DIRECTORY, DevSettings
 
 
@@ -22,13 +26,16 @@ def main(
         drop_database(settings)
         shutil.rmtree(settings.get_media_directory(), ignore_errors=True)
     prepare_database(settings)
+    # Async psycopg cannot run on the default event loop of Windows.
+    with asyncio.Runner(loop_factory=asyncio.SelectorEventLoop) as runner:
+        runner.run(load_demo_data(settings, DirectoryMediaStore(settings.get_media_directory())))
+    typer.echo(format_logins())
     typer.echo(f"API: http://localhost:{settings.port}")
     uvicorn.run(
         "dev.app_factory:create_dev_app",
         factory=True,
         host=host,
         port=settings.port,
-        # Async psycopg cannot run on the default event loop of Windows.
         loop="asyncio:SelectorEventLoop",
         reload=reload,
         reload_dirs=[str(SERVER_DIRECTORY / name) for name in ("app", "dev")] if reload else None,
