@@ -1,4 +1,3 @@
-import os
 from contextlib import AsyncExitStack
 from datetime import datetime
 from itertools import count
@@ -6,20 +5,17 @@ from itertools import count
 import hypothesis
 import pytest
 import time_machine
-from sqlalchemy import make_url
 from sqlmodel import insert, select
 
 from app.app_factory import create_app
 from app.catalog.models import Product
 from app.core.jobs import JobContext
-from app.core.settings import Settings
 from app.models import metadata
-from dev.database import drop_database, prepare_database
 from dev.gateways import create_stand_in_gateways
-from dev.settings import DevSettings
 from tests.support.client import ApiClient, register_user
+from tests.support.database import create_test_database
 from tests.support.orders import create_order_in_status
-from tests.support.settings import API_SETTINGS
+from tests.support.settings import PRODUCTION_SETTINGS
 
 # 11:30 in Asia/Kolkata.
 START_TIME = datetime.fromisoformat("2027-08-17T06:00:00Z")
@@ -30,21 +26,21 @@ hypothesis.settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def settings():
-    dev_url = make_url(str(DevSettings().database_url))
-    test_url = dev_url.set(database=f"{dev_url.database}_pytest_{os.getpid()}")
-    return Settings(database_url=test_url.render_as_string(hide_password=False), **API_SETTINGS)
+    with create_test_database("api") as database_settings:
+        yield database_settings
+
+
+@pytest.fixture
+def production_environment(monkeypatch):
+    for name, value in PRODUCTION_SETTINGS.items():
+        monkeypatch.setenv(name.upper(), value)
 
 
 @pytest.fixture(scope="session")
 async def running_app(settings):
-    try:
-        prepare_database(settings)
-    except SystemExit as error:
-        pytest.exit(str(error), returncode=1)
     app = create_app(settings, gateways=None)
     async with app.router.lifespan_context(app):
         yield app
-    drop_database(settings)
 
 
 @pytest.fixture(scope="session")

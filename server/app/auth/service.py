@@ -79,9 +79,9 @@ async def check_phone_limits(session: AsyncSession, phone_digest: str, hourly_li
             ErrorCode.CODE_SEND_LIMIT,
             f"The limit is {hourly_limit} codes an hour for one phone",
         )
-    if codes and not codes[0].is_used:
+    if unused_codes := [code for code in codes if not code.is_used]:
         refuse_until(
-            codes[0].created_at + RESEND_INTERVAL,
+            unused_codes[0].created_at + RESEND_INTERVAL,
             ErrorCode.CODE_RESEND_TOO_SOON,
             f"The previous code is less than {RESEND_INTERVAL.seconds} seconds old",
         )

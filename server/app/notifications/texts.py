@@ -7,40 +7,40 @@ from app.users.models import Language
 
 ENGLISH_TEMPLATES = {
     NotificationType.ORDER_REQUESTED: (
-        "New request #{order_number}",
+        "New request: order {order_number}",
         "{name} wants {quantity} of steel. Accept or decline it.",
     ),
     NotificationType.ORDER_ACCEPTED: (
-        "Order #{order_number} accepted",
+        "Order {order_number} accepted",
         "{name} will send your steel.",
     ),
     NotificationType.ORDER_DECLINED: (
-        "Order #{order_number} declined",
+        "Order {order_number} declined",
         "{name} cannot supply this order. You can send it to another dealer.",
     ),
     NotificationType.ORDER_DISPATCHED: (
-        "Order #{order_number} is on the way",
+        "Order {order_number} is on the way",
         "{name} has sent {quantity} of steel to your site.",
     ),
     NotificationType.ORDER_DELIVERED: (
-        "Order #{order_number} delivered",
+        "Order {order_number} delivered",
         "Check the steel and confirm to get your points.",
     ),
     NotificationType.ORDER_FLAGGED: (
-        "Order #{order_number} is being checked",
+        "Order {order_number} is being checked",
         "Our team will check this delivery. Points wait until then.",
     ),
     NotificationType.ORDER_COMPLETED: (
-        "Order #{order_number} completed",
+        "Order {order_number} completed",
         "Your order with {name} is complete.",
     ),
     NotificationType.ORDER_CANCELLED: (
-        "Order #{order_number} cancelled",
+        "Order {order_number} cancelled",
         "Your order with {name} was cancelled.",
     ),
     NotificationType.POINTS_AWARDED: (
         "Points earned: {points}",
-        "The points for order #{order_number} are in your balance.",
+        "The points for order {order_number} are in your balance.",
     ),
     NotificationType.POINTS_ADJUSTED: (
         "Points corrected: {points}",
@@ -62,40 +62,40 @@ ENGLISH_TEMPLATES = {
 
 HINDI_TEMPLATES = {
     NotificationType.ORDER_REQUESTED: (
-        "नया ऑर्डर #{order_number}",
+        "नया ऑर्डर {order_number}",
         "{name} को {quantity} माल चाहिए। मंज़ूर करें या मना करें।",
     ),
     NotificationType.ORDER_ACCEPTED: (
-        "ऑर्डर #{order_number} मंज़ूर हुआ",
+        "ऑर्डर {order_number} मंज़ूर हुआ",
         "आपका माल {name} से आएगा।",
     ),
     NotificationType.ORDER_DECLINED: (
-        "ऑर्डर #{order_number} मंज़ूर नहीं हुआ",
+        "ऑर्डर {order_number} मंज़ूर नहीं हुआ",
         "{name} ने मना कर दिया है। आप यह ऑर्डर दूसरे डीलर को भेज सकते हैं।",
     ),
     NotificationType.ORDER_DISPATCHED: (
-        "ऑर्डर #{order_number} रास्ते में है",
+        "ऑर्डर {order_number} रास्ते में है",
         "{name} ने आपकी साइट के लिए {quantity} माल भेज दिया है।",
     ),
     NotificationType.ORDER_DELIVERED: (
-        "ऑर्डर #{order_number} पहुँच गया",
+        "ऑर्डर {order_number} पहुँच गया",
         "माल देख लें और पॉइंट पाने के लिए पुष्टि करें।",
     ),
     NotificationType.ORDER_FLAGGED: (
-        "ऑर्डर #{order_number} की जाँच हो रही है",
+        "ऑर्डर {order_number} की जाँच हो रही है",
         "हमारी टीम इस डिलीवरी की जाँच करेगी। तब तक पॉइंट रुके रहेंगे।",
     ),
     NotificationType.ORDER_COMPLETED: (
-        "ऑर्डर #{order_number} पूरा हुआ",
+        "ऑर्डर {order_number} पूरा हुआ",
         "{name} के साथ आपका ऑर्डर पूरा हो गया।",
     ),
     NotificationType.ORDER_CANCELLED: (
-        "ऑर्डर #{order_number} रद्द हुआ",
+        "ऑर्डर {order_number} रद्द हुआ",
         "{name} के साथ आपका ऑर्डर रद्द हो गया।",
     ),
     NotificationType.POINTS_AWARDED: (
         "पॉइंट मिले: {points}",
-        "ऑर्डर #{order_number} के पॉइंट आपके बैलेंस में जुड़ गए।",
+        "ऑर्डर {order_number} के पॉइंट आपके बैलेंस में जुड़ गए।",
     ),
     NotificationType.POINTS_ADJUSTED: (
         "पॉइंट में सुधार: {points}",

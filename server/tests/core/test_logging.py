@@ -1,0 +1,11 @@
+import logging
+
+from app.core.logging import remove_query_string
+
+
+def test_access_log_record_loses_its_query_string():
+    record = logging.makeLogRecord({"msg": "%s %d", "args": ("/media/a.jpg?signature=abc", 200)})
+
+    remove_query_string(record)
+
+    assert record.getMessage() == "/media/a.jpg 200"

@@ -1,0 +1,61 @@
+import pytest
+
+from app.gateways.push import (
+    HttpPushGateway,
+    PushData,
+    PushDeliveryError,
+    PushMessage,
+    PushTokenExpiredError,
+)
+
+NOTIFICATION_ID = "11111111-1111-4111-8111-111111111111"
+
+
+async def send_message(endpoint, push_token="token-1"):
+    message = PushMessage(
+        notification_id=NOTIFICATION_ID,
+        push_token=push_token,
+        platform="android",
+        title="बधाई हो",
+        body="Body",
+        data=PushData(type="tier_reached", order_id=None, redemption_id=None),
+    )
+    await HttpPushGateway(endpoint).send_message(message)
+
+
+async def test_request_follows_the_contract(endpoint, provider):
+    await send_message(endpoint)
+
+    [(_, body)] = provider.requests
+    assert body == {
+        "notificationId": NOTIFICATION_ID,
+        "pushToken": "token-1",
+        "platform": "android",
+        "title": "बधाई हो",
+        "body": "Body",
+        "data": {"type": "tier_reached", "orderId": None, "redemptionId": None},
+    }
+
+
+async def test_idempotency_key_is_stable_for_each_device(endpoint, provider):
+    for push_token in ("token-1", "token-1", "token-2"):
+        await send_message(endpoint, push_token)
+
+    first, retry, other_device = [headers["Idempotency-Key"] for headers, _ in provider.requests]
+    assert first == retry != other_device
+
+
+@pytest.mark.parametrize(
+    ("status_code", "expected_error"),
+    [(410, PushTokenExpiredError), (401, PushDeliveryError), (500, PushDeliveryError)],
+)
+async def test_refusal_raises(endpoint, provider, status_code, expected_error):
+    provider.status_code = status_code
+
+    with pytest.raises(expected_error):
+        await send_message(endpoint)
+
+
+async def test_unreachable_relay_raises(unreachable_endpoint):
+    with pytest.raises(PushDeliveryError):
+        await send_message(unreachable_endpoint)
