@@ -1,0 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { queryKeys } from './queryKeys';
+import { usePagedQuery } from './usePagedQuery';
+import { getProjectTotals, listProjects } from '../services/projectService';
+
+export function useProjectList() {
+  return usePagedQuery({ queryKey: queryKeys.projectList, fetchPage: listProjects });
+}
+
+export function useProjectTotals(projectName) {
+  return useQuery({
+    queryKey: queryKeys.projectTotals(projectName),
+    queryFn: () => getProjectTotals(projectName),
+  });
+}

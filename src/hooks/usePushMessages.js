@@ -1,0 +1,31 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+
+import { invalidateResources, LIVE_RESOURCES } from './queryKeys';
+import { useAdapters } from '../contexts/AdaptersContext';
+import { registerDevice } from '../services/userNotificationService';
+
+/** Registers this phone for push, and calls `onTap(data)` when the user taps a message. */
+export function usePushMessages(onTap) {
+  const { pushGateway } = useAdapters();
+  const queryClient = useQueryClient();
+
+  // As a query, a failed registration is repeated on reconnect. The app works without push.
+  useQuery({
+    queryKey: ['pushRegistration'],
+    queryFn: async () => {
+      await registerDevice(await pushGateway.register(), Platform.OS);
+      return true;
+    },
+    staleTime: Infinity,
+    refetchOnWindowFocus: false,
+    meta: { isTemporary: true },
+  });
+
+  const handleMessage = useEffectEvent(({ data, wasTapped }) => {
+    invalidateResources(queryClient, LIVE_RESOURCES);
+    if (wasTapped) onTap(data);
+  });
+  useEffect(() => pushGateway.onMessage((message) => handleMessage(message)), [pushGateway]);
+}
