@@ -1,0 +1,18 @@
+import { Text } from 'react-native';
+
+import { COLORS, MAX_FONT_SCALE, TEXT_STYLES } from '../../theme';
+
+/** `variant` is a key of TEXT_STYLES. */
+export function AppText({ variant = 'body', color = COLORS.text, align, style, ...textProps }) {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[TEXT_STYLES[variant], { color, textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
+
+export function Caption(props) {
+  return <AppText variant="caption" color={COLORS.textMuted} {...props} />;
+}

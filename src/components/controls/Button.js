@@ -1,0 +1,65 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Touchable } from './Touchable';
+import { COLORS, RADII, SIZES, SPACING } from '../../theme';
+import { AppText } from '../basics/AppText';
+import { Icon } from '../basics/Icon';
+
+const VARIANTS = {
+  primary: { color: COLORS.textOnNavy, backgroundColor: COLORS.primary },
+  accent: { color: COLORS.headerBackground, backgroundColor: COLORS.accent },
+  danger: { color: COLORS.textOnNavy, backgroundColor: COLORS.danger },
+  outline: { color: COLORS.primary, backgroundColor: COLORS.surface, borderWidth: 1 },
+  text: { color: COLORS.primary },
+  disabled: { color: COLORS.textMuted, backgroundColor: COLORS.border },
+};
+
+/** While `isLoading`, the button shows a spinner and ignores taps. */
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isCompact = false,
+  isLoading = false,
+  isDisabled = false,
+  style,
+  onPress,
+}) {
+  const { color, ...variantStyle } = VARIANTS[isDisabled ? 'disabled' : variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      style={[styles.button, variantStyle, isCompact && styles.compact, style]}
+      onPress={() => onPress()}
+    >
+      {isLoading ? <ActivityIndicator color={color} /> : null}
+      {icon && !isLoading ? <Icon name={icon} size={20} color={color} /> : null}
+      <AppText
+        variant={isCompact ? 'bodyStrong' : 'heading'}
+        color={color}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.button,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.button,
+    borderColor: COLORS.borderStrong,
+  },
+  compact: { minHeight: SIZES.touchTarget },
+  label: { flexShrink: 1 },
+});

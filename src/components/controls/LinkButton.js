@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { Touchable } from './Touchable';
+import { COLORS, SIZES } from '../../theme';
+import { AppText } from '../basics/AppText';
+
+export function LinkButton({ label, color = COLORS.primary, onPress }) {
+  return (
+    <Touchable style={styles.button} onPress={() => onPress()}>
+      <AppText variant="bodyStrong" color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget },
+});

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from './Touchable';
+import { COLORS, RADII, SIZES, SPACING } from '../../theme';
+import { AppText } from '../basics/AppText';
+
+/** @param {{options: {value: string, label: string}[]}} props */
+export function SegmentedControl({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            style={styles.segment}
+            onPress={() => onChange(option.value)}
+          >
+            <View style={[styles.face, isSelected && styles.selectedFace]}>
+              <AppText
+                variant={isSelected ? 'bodyStrong' : 'label'}
+                color={isSelected ? COLORS.primary : COLORS.textMuted}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: RADII.button, backgroundColor: COLORS.track },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZES.button,
+    minHeight: SIZES.touchTarget,
+    padding: SPACING.xs,
+  },
+  face: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.button - SPACING.xs,
+  },
+  selectedFace: { backgroundColor: COLORS.surface },
+});

@@ -1,0 +1,42 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from './Sheet';
+import { Button } from '../controls/Button';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/**
+ * Asks before going back discards unsaved input. With `onStepBack`, going back calls that instead.
+ * A form that has saved leaves with `navigation.replace` or `popTo`, which are not held up.
+ */
+export function DiscardGuard({ hasUnsavedInput, message, onStepBack }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [pendingAction, setPendingAction] = useState(null);
+
+  usePreventRemove(hasUnsavedInput || Boolean(onStepBack), ({ data: { action } }) => {
+    if (!BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
+    else if (onStepBack) onStepBack();
+    else setPendingAction(action);
+  });
+
+  if (!pendingAction) return null;
+  return (
+    <Sheet
+      icon="trash-can-outline"
+      tone="danger"
+      title={t('discard.title')}
+      message={message}
+      closeLabel={t('discard.keepEditing')}
+      onClose={() => setPendingAction(null)}
+    >
+      <Button
+        variant="danger"
+        label={t('discard.confirm')}
+        onPress={() => navigation.dispatch(pendingAction)}
+      />
+    </Sheet>
+  );
+}

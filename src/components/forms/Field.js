@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, SPACING } from '../../theme';
+import { AppText, Caption } from '../basics/AppText';
+import { Icon } from '../basics/Icon';
+
+export function ErrorText({ message }) {
+  if (!message) return null;
+  return (
+    <View role="alert" aria-live="polite" style={styles.error}>
+      <Icon name="alert-circle" size={20} color={COLORS.danger} />
+      <AppText color={COLORS.danger} style={styles.errorMessage}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+/** Puts a label above a control, and its error or hint below. */
+export function Field({ label, error, hint, style, children }) {
+  return (
+    <View style={[styles.field, style]}>
+      <AppText variant="label">{label}</AppText>
+      {children}
+      <ErrorText message={error} />
+      {hint && !error ? <Caption>{hint}</Caption> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  error: { flexDirection: 'row', gap: SPACING.xs },
+  errorMessage: { flex: 1 },
+});

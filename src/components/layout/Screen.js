@@ -1,0 +1,49 @@
+import { StatusBar } from 'expo-status-bar';
+import { createContext, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, SPACING } from '../../theme';
+
+/** Tells ScrollContent how much of it the footer covers while the keyboard is open. */
+export const FooterHeightContext = createContext(0);
+
+/**
+ * Keeps `children` below the status bar, and `footer` above the keyboard and the home bar.
+ *
+ * The status bar follows the Screen that mounted last, so a screen that stays mounted beside
+ * others, as a tab does, passes `isFocused`.
+ */
+export function Screen({ hasHero = false, isFocused = true, footer, children }) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={styles.screen}>
+      {isFocused ? <StatusBar style={hasHero ? 'light' : 'dark'} /> : null}
+      <View style={[{ height: insets.top }, hasHero && styles.heroStatusBar]} />
+      <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.footer, { paddingBottom: insets.bottom }]}
+        >
+          <View
+            style={styles.footerContent}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.background },
+  heroStatusBar: { backgroundColor: COLORS.headerBackground },
+  footer: { borderTopWidth: 1, borderTopColor: COLORS.border, backgroundColor: COLORS.surface },
+  footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});
