@@ -1,0 +1,57 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { RoleTabs } from './RoleTabs';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
+import { NotificationsScreen } from '../screens/dashboard/Notifications/NotificationsScreen';
+import { ProjectDetailScreen } from '../screens/dashboard/ProjectDetail/ProjectDetailScreen';
+import { ProjectListScreen } from '../screens/dashboard/ProjectList/ProjectListScreen';
+import { CapturePodScreen } from '../screens/delivery/CapturePod/CapturePodScreen';
+import { FilteredOrdersScreen } from '../screens/orders/FilteredOrders/FilteredOrdersScreen';
+import { NewRequestScreen } from '../screens/orders/NewRequest/NewRequestScreen';
+import { OrderDetailScreen } from '../screens/orders/OrderDetail/OrderDetailScreen';
+import { OrderSearchScreen } from '../screens/orders/OrderSearch/OrderSearchScreen';
+import { DeleteAccountScreen } from '../screens/profile/DeleteAccount/DeleteAccountScreen';
+import { EditProfileScreen } from '../screens/profile/EditProfile/EditProfileScreen';
+import { HelpScreen } from '../screens/profile/Help/HelpScreen';
+import { RedeemScreen } from '../screens/rewards/Redeem/RedeemScreen';
+import { RedemptionDetailScreen } from '../screens/rewards/RedemptionDetail/RedemptionDetailScreen';
+import { RedemptionListScreen } from '../screens/rewards/RedemptionList/RedemptionListScreen';
+
+const Stack = createNativeStackNavigator();
+
+/** A component of its own, so that its queries do not re-render the navigator. */
+function BackgroundSync() {
+  useLiveUpdates();
+  useOfflinePrefetch();
+  return null;
+}
+
+export function MainNavigator() {
+  return (
+    <BottomSheetModalProvider>
+      <BackgroundSync />
+      <NavigationContainer>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={RoleTabs} />
+          <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="ProjectList" component={ProjectListScreen} />
+          <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+          <Stack.Screen name="NewRequest" component={NewRequestScreen} />
+          <Stack.Screen name="FilteredOrders" component={FilteredOrdersScreen} />
+          <Stack.Screen name="OrderSearch" component={OrderSearchScreen} />
+          <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+          <Stack.Screen name="CapturePod" component={CapturePodScreen} />
+          <Stack.Screen name="Redeem" component={RedeemScreen} />
+          <Stack.Screen name="RedemptionList" component={RedemptionListScreen} />
+          <Stack.Screen name="RedemptionDetail" component={RedemptionDetailScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="Help" component={HelpScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </BottomSheetModalProvider>
+  );
+}

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  NoOrdersState,
+  Notice,
+  SkeletonLine,
+  WalletSummary,
+} from '../../../components';
+import { useDashboard } from '../../../hooks/useDashboard';
+import { AWAITING_PROOF_FILTERS } from '../../../hooks/useOrders';
+import { formatNumber } from '../../../utils/numbers';
+import { DashboardLayout } from '../DashboardLayout';
+import { EarningGuide } from '../EarningGuide';
+import { FigureRow } from '../FigureRow';
+import { AwaitingProofRow, ToDispatchRow, WorkSection } from './WorkSection';
+
+function DealerFigures({ dashboard }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!dashboard) return <SkeletonLine width="100%" height={93} isOnNavy />;
+
+  function createListFigure(count, label, filters) {
+    return {
+      value: formatNumber(count),
+      label,
+      onPress: () => navigation.navigate('FilteredOrders', { title: label, filters }),
+    };
+  }
+
+  const { statusCounts, dispatchedTodayCount } = dashboard;
+  return (
+    <FigureRow
+      isOnNavy
+      figures={[
+        {
+          value: formatNumber(statusCounts.requested),
+          label: t('dashboard.pendingRequests'),
+          onPress: () => navigation.navigate('Requests'),
+        },
+        createListFigure(dispatchedTodayCount, t('dashboard.dispatchedToday'), {
+          dispatchedToday: true,
+        }),
+        createListFigure(
+          statusCounts.dispatched,
+          t('dashboard.awaitingProof'),
+          AWAITING_PROOF_FILTERS,
+        ),
+      ]}
+    />
+  );
+}
+
+function DealerWork({ dashboard: { hasOrders, statusCounts, awaitingProof, toDispatch } }) {
+  const { t } = useTranslation();
+  if (!hasOrders) {
+    return (
+      <>
+        <Card>
+          <NoOrdersState />
+        </Card>
+        <EarningGuide earningStep={t('dashboard.guide.dealerStep')} />
+      </>
+    );
+  }
+  if (awaitingProof.length === 0 && toDispatch.length === 0) {
+    return (
+      <Notice
+        icon="check-circle"
+        tone="success"
+        title={t('dashboard.noWorkTitle')}
+        message={t('dashboard.noWorkMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <WorkSection
+        title={t('dashboard.awaitingProof')}
+        orders={awaitingProof}
+        totalCount={statusCounts.dispatched}
+        filters={AWAITING_PROOF_FILTERS}
+        OrderComponent={AwaitingProofRow}
+      />
+      <WorkSection
+        title={t('dashboard.toDispatch')}
+        orders={toDispatch}
+        totalCount={statusCounts.accepted}
+        filters={{ status: ['accepted'] }}
+        OrderComponent={ToDispatchRow}
+      />
+    </>
+  );
+}
+
+export function DealerDashboardScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = useDashboard();
+  const heroContent = (
+    <>
+      <DealerFigures dashboard={query.data} />
+      <Button
+        variant="accent"
+        icon="inbox-arrow-down"
+        label={t('incomingRequests.title')}
+        onPress={() => navigation.navigate('Requests')}
+      />
+    </>
+  );
+
+  return (
+    <DashboardLayout query={query} heroContent={heroContent}>
+      <Card onPress={() => navigation.navigate('Rewards')}>
+        <WalletSummary wallet={query.data?.wallet} />
+      </Card>
+      <DealerWork dashboard={query.data} />
+    </DashboardLayout>
+  );
+}

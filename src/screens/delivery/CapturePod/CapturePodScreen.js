@@ -1,0 +1,69 @@
+import { useCameraPermissions } from 'expo-camera';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PodForm } from './PodForm';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  SkeletonCards,
+} from '../../../components';
+import { useAdapters } from '../../../contexts/AdaptersContext';
+import { useIsInForeground } from '../../../hooks/useIsInForeground';
+
+/** Prompts on mount, and re-reads a denied permission when the user returns from Settings. */
+function useCameraPermission() {
+  const [permission, , refreshPermission] = useCameraPermissions({ get: false, request: true });
+  const isInForeground = useIsInForeground();
+  const isDenied = permission?.granted === false;
+
+  useEffect(() => {
+    if (isDenied && isInForeground) refreshPermission();
+  }, [isDenied, isInForeground, refreshPermission]);
+
+  return { isGranted: permission?.granted === true, isDenied };
+}
+
+/** The form mounts after the camera prompt, because Android shows one permission prompt at a time. */
+export function CapturePodScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { systemSettings } = useAdapters();
+  const { order, draft } = route.params;
+  const { isGranted, isDenied } = useCameraPermission();
+
+  if (isGranted) return <PodForm order={order} draft={draft} />;
+  return (
+    <Screen
+      footer={
+        isDenied ? (
+          <Button
+            icon="cog-outline"
+            label={t('common.openSettings')}
+            onPress={systemSettings.openAppSettings}
+          />
+        ) : null
+      }
+    >
+      <ScreenHeader
+        title={t('capturePod.title')}
+        subtitle={t('orders.number', { orderNumber: order.orderNumber })}
+        onBack={navigation.goBack}
+      />
+      <ScrollContent>
+        {isDenied ? (
+          <EmptyState
+            icon="camera-off-outline"
+            tone="warning"
+            title={t('capturePod.cameraDeniedTitle')}
+            message={t('capturePod.cameraDeniedMessage')}
+          />
+        ) : (
+          <SkeletonCards />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { useMutation } from '@tanstack/react-query';
+import { CameraView } from 'expo-camera';
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { downsizePhoto } from './downsizePhoto';
+import { styles } from './styles';
+import { AppText, IconButton, showErrorToast, Touchable } from '../../../components';
+import { COLORS, GRADIENTS } from '../../../theme';
+
+const MAX_PHOTO_COUNT = 3;
+const HEIGHT_FRACTION = 0.5;
+
+function Thumbnails({ photos, onOpenPhoto }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.thumbnails}>
+      {photos.map(({ uri, takenAt }, index) => (
+        <Touchable
+          key={takenAt}
+          aria-label={t('photos.position', { position: index + 1, total: photos.length })}
+          onPress={() => onOpenPhoto(index)}
+        >
+          <Image source={{ uri }} alt="" style={styles.thumbnail} />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+/** `onCapture` receives a function that takes a downsized photo and resolves to its URI. */
+export function Viewfinder({ photos, onCapture, onOpenPhoto, onClose }) {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const cameraRef = useRef(null);
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  function showCameraError() {
+    showErrorToast(t('capturePod.cameraFailed'));
+  }
+
+  const capture = useMutation({
+    mutationFn: () =>
+      onCapture(async () => downsizePhoto(await cameraRef.current.takePictureAsync())),
+    onError: showCameraError,
+  });
+  const canCapture = isCameraReady && photos.length < MAX_PHOTO_COUNT;
+
+  return (
+    <View style={[styles.viewfinder, { height: height * HEIGHT_FRACTION }]}>
+      <CameraView
+        ref={cameraRef}
+        enableTorch={isTorchOn}
+        style={StyleSheet.absoluteFill}
+        onCameraReady={() => setIsCameraReady(true)}
+        onMountError={showCameraError}
+      />
+      <LinearGradient colors={GRADIENTS.scrimTop} style={styles.topBar}>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        <AppText
+          variant="title"
+          role="heading"
+          color={COLORS.textOnNavy}
+          align="center"
+          style={styles.fill}
+        >
+          {t('capturePod.title')}
+        </AppText>
+        <IconButton
+          icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
+          label={isTorchOn ? t('capturePod.torchOff') : t('capturePod.torchOn')}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      </LinearGradient>
+      <LinearGradient colors={GRADIENTS.scrimBottom} style={styles.bottomBar}>
+        <Thumbnails photos={photos} onOpenPhoto={onOpenPhoto} />
+        <Touchable
+          aria-label={t('capturePod.takePhoto')}
+          disabled={!canCapture || capture.isPending}
+          style={[styles.shutterRing, !canCapture && styles.disabledShutter]}
+          onPress={() => capture.mutate()}
+        >
+          <View style={styles.shutter}>
+            {capture.isPending ? <ActivityIndicator color={COLORS.primary} /> : null}
+          </View>
+        </Touchable>
+        <AppText
+          variant="bodyStrong"
+          color={COLORS.textOnNavy}
+          align="right"
+          style={styles.photoCount}
+        >
+          {t('capturePod.photoCount', { taken: photos.length, total: MAX_PHOTO_COUNT })}
+        </AppText>
+      </LinearGradient>
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { RequestCard } from './RequestCard';
+import { NoOrdersState, PagedList, Screen, ScreenHeader } from '../../../components';
+import { useOrderList } from '../../../hooks/useOrders';
+
+export function IncomingRequestsScreen() {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const query = useOrderList({ status: ['requested'] });
+  return (
+    <Screen isFocused={isFocused}>
+      <ScreenHeader title={t('incomingRequests.title')} query={query} />
+      <PagedList
+        query={query}
+        renderItem={(order) => <RequestCard order={order} />}
+        emptyState={<NoOrdersState title={t('incomingRequests.emptyTitle')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, ProductArtwork, Touchable } from '../../../../components';
+import { useProducts } from '../../../../contexts/AccountContext';
+import { styles } from '../styles';
+
+export function ProductGrid({ selectedId, onSelect }) {
+  const { t, i18n } = useTranslation();
+  const activeProducts = useProducts().filter(({ active }) => active);
+  return (
+    <View role="radiogroup" aria-label={t('fields.product')} style={styles.productGrid}>
+      {activeProducts.map(({ id, line, displayName }) => (
+        <View key={id} style={styles.productCell}>
+          <Touchable
+            role="radio"
+            aria-checked={id === selectedId}
+            style={[styles.product, id === selectedId && styles.selectedProduct]}
+            onPress={() => onSelect(id)}
+          >
+            <ProductArtwork productLine={line} size={44} />
+            <View style={styles.productName}>
+              <AppText variant="caption" align="center" numberOfLines={2} adjustsFontSizeToFit>
+                {displayName[i18n.language]}
+              </AppText>
+            </View>
+          </Touchable>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, HelplineButton, OrderActionButton } from '../../../components';
+import { getReaderSide, isOrderActive } from '../../../utils/orderStatus';
+
+// Each status allows at most one action that advances the order. It comes first.
+const ACTION_ORDER = [
+  'accept',
+  'dispatch',
+  'submit_pod',
+  'confirm',
+  'decline',
+  'cancel',
+  'dispute',
+];
+
+/** Returns the order's `allowedActions`, or else what the user can do next outside the order. */
+export function listFooterActions(order) {
+  if (order.allowedActions.length > 0)
+    return ACTION_ORDER.filter((action) => order.allowedActions.includes(action));
+  if (order.status === 'flagged') return ['call_helpline'];
+  return getReaderSide(order) === 'requester' && !isOrderActive(order) ? ['order_again'] : [];
+}
+
+function FooterAction({ order, detail, action, isOnlyAction }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  switch (action) {
+    case 'accept':
+    case 'dispatch':
+      return <OrderActionButton order={order} action={action} />;
+    case 'confirm':
+      return (
+        <OrderActionButton
+          order={order}
+          action={action}
+          variant="accent"
+          label={
+            detail
+              ? t('orderDetail.confirmAndEarn', { count: detail.points.totalPoints })
+              : t('orderActions.confirm.label')
+          }
+        />
+      );
+    case 'submit_pod':
+      return (
+        <Button
+          icon="camera"
+          label={t('orderDetail.captureProof')}
+          onPress={() => navigation.navigate('CapturePod', { order })}
+        />
+      );
+    case 'order_again':
+      return (
+        <Button
+          variant="outline"
+          icon="repeat"
+          label={t('newRequest.orderAgain')}
+          onPress={() => navigation.navigate('NewRequest', { previousOrder: order })}
+        />
+      );
+    case 'call_helpline':
+      return <HelplineButton />;
+    default:
+      return (
+        <OrderActionButton
+          order={order}
+          action={action}
+          variant={isOnlyAction ? 'outline' : 'text'}
+          isCompact={!isOnlyAction}
+        />
+      );
+  }
+}
+
+export function OrderActions({ order, detail, actions }) {
+  return actions.map((action) => (
+    <FooterAction
+      key={action}
+      order={order}
+      detail={detail}
+      action={action}
+      isOnlyAction={actions.length === 1}
+    />
+  ));
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { Caption, Card, Notice, OrderLinesRow, OrderProgress } from '../../../components';
+import { formatDateTime } from '../../../utils/dates';
+import { ORDER_STATUSES } from '../../../utils/orderStatus';
+
+/** The order's status and, if its latest change had one, the reason. */
+export function StatusCard({ order, detail }) {
+  const { t } = useTranslation();
+  const latestEvent = detail?.events.at(-1);
+  return (
+    <>
+      <Card>
+        <OrderLinesRow lines={order.lines} subtitle={formatDateTime(order.updatedAt)} />
+        <OrderProgress order={order} />
+        {detail?.autoCompleteAt ? (
+          <Caption>
+            {t('orderDetail.autoComplete', { time: formatDateTime(detail.autoCompleteAt) })}
+          </Caption>
+        ) : null}
+      </Card>
+      {latestEvent?.reason ? (
+        <Notice
+          icon="message-text-outline"
+          tone={ORDER_STATUSES[order.status].tone}
+          title={t(`orderDetail.reasonBy.${latestEvent.actor}`)}
+          message={latestEvent.reason}
+        />
+      ) : null}
+    </>
+  );
+}

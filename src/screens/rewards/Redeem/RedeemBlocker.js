@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, RibbedProgressBar } from '../../../components';
+import { useProgramRules } from '../../../contexts/AccountContext';
+import { formatRupees } from '../../../utils/numbers';
+
+const ICONS = {
+  balance: 'piggy-bank-outline',
+  offline: 'cloud-off-outline',
+  dailyLimit: 'calendar-clock',
+};
+
+/** @returns {'balance' | 'offline' | 'dailyLimit' | null} Why the user cannot redeem now. */
+export function findBlocker({ isOnline, balance, remainingToday }, rules) {
+  if (balance < rules.redemption.minPoints) return 'balance';
+  if (!isOnline) return 'offline';
+  return remainingToday === 0 ? 'dailyLimit' : null;
+}
+
+export function RedeemBlocker({ blocker, balance }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { redemption, rupeesPerPoint } = useProgramRules();
+  const { minPoints, dailyLimit } = redemption;
+  const figures = {
+    minPoints,
+    dailyLimit,
+    rupees: formatRupees(minPoints * rupeesPerPoint),
+    missingPoints: minPoints - balance,
+  };
+
+  return (
+    <EmptyState
+      icon={ICONS[blocker]}
+      tone="accent"
+      title={t(`redeem.blockers.${blocker}.title`, figures)}
+      message={t(`redeem.blockers.${blocker}.message`, figures)}
+    >
+      {blocker === 'balance' ? (
+        <RibbedProgressBar fraction={balance / minPoints} label={t('redeem.minimumProgress')} />
+      ) : null}
+      <Button variant="outline" label={t('common.goBack')} onPress={navigation.goBack} />
+    </EmptyState>
+  );
+}

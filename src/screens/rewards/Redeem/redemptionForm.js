@@ -1,0 +1,102 @@
+import { object } from 'yup';
+
+import { parseAccountNumber, parseIfsc, parsePhone } from '../../../utils/identifiers';
+import { parseScaledInteger } from '../../../utils/numbers';
+import {
+  accountNumberSchema,
+  createCheckedTextSchema,
+  createRequiredTextSchema,
+  ifscSchema,
+  phoneSchema,
+} from '../../../utils/validation';
+
+const PAISE_PER_RUPEE = 100;
+
+/**
+ * @param {{amount: string, unit: 'rupees' | 'points'}} values
+ * @returns {{points: number} | {errorCode: string}}
+ */
+export function parseAmount({ amount = '', unit }, rupeesPerPoint) {
+  const { scaledValue: hundredths, errorCode } = parseScaledInteger(
+    amount.replace(/^\s*(₹|rs\.?)/i, ''),
+    2,
+  );
+  if (errorCode === 'required') return { errorCode: 'amount_required' };
+  if (errorCode && errorCode !== 'too_many_decimals') return { errorCode };
+
+  const points =
+    hundredths / (unit === 'rupees' ? Math.round(rupeesPerPoint * PAISE_PER_RUPEE) : 100);
+  return Number.isInteger(points) ? { points } : { errorCode: 'fractional_points' };
+}
+
+export function formatAmount(points, unit, rupeesPerPoint) {
+  return String(unit === 'rupees' ? points * rupeesPerPoint : points);
+}
+
+export function createInitialValues(user, rules) {
+  return {
+    kind: rules.redemption.kinds[0],
+    amount: formatAmount(rules.redemption.minPoints, 'rupees', rules.rupeesPerPoint),
+    unit: 'rupees',
+    mobileOperator: '',
+    phone: user.phone.replace('+91', ''),
+    brand: '',
+    accountHolder: user.name,
+    accountNumber: '',
+    repeatedAccountNumber: '',
+    ifsc: '',
+  };
+}
+
+function findAmountError(values, rules, balance) {
+  const { points, errorCode } = parseAmount(values, rules.rupeesPerPoint);
+  const { minPoints } = rules.redemption;
+  if (errorCode) return { code: errorCode, limit: rules.rupeesPerPoint };
+  if (points < minPoints) return { code: 'below_minimum', limit: minPoints };
+  return points > balance ? { code: 'above_balance', limit: balance } : null;
+}
+
+function findRepeatError(text, { accountNumber = '' }) {
+  return parseAccountNumber(text) === parseAccountNumber(accountNumber)
+    ? null
+    : { code: 'account_number_mismatch' };
+}
+
+export function createRedemptionSchema(kind, rules, balance) {
+  const maxLength = rules.textLimits.name;
+  const detailSchemasByKind = {
+    recharge: {
+      mobileOperator: createRequiredTextSchema(maxLength, 'choice_required'),
+      phone: phoneSchema,
+    },
+    voucher: { brand: createRequiredTextSchema(maxLength, 'choice_required') },
+    bank_transfer: {
+      accountHolder: createRequiredTextSchema(maxLength),
+      accountNumber: accountNumberSchema,
+      repeatedAccountNumber: createCheckedTextSchema(findRepeatError),
+      ifsc: ifscSchema,
+    },
+  };
+  return object({
+    amount: createCheckedTextSchema((_text, values) => findAmountError(values, rules, balance)),
+    ...detailSchemasByKind[kind],
+  });
+}
+
+/** Converts valid form values to the body of POST /redemptions. */
+export function buildRedemption(values, rupeesPerPoint) {
+  const detailsByKind = {
+    recharge: { mobileOperator: values.mobileOperator, phone: parsePhone(values.phone) },
+    voucher: { brand: values.brand },
+    bank_transfer: {
+      accountHolder: values.accountHolder.trim(),
+      accountNumber: parseAccountNumber(values.accountNumber),
+      ifsc: parseIfsc(values.ifsc),
+    },
+  };
+  return {
+    kind: values.kind,
+    points: parseAmount(values, rupeesPerPoint).points,
+    details: detailsByKind[values.kind],
+  };
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { styles } from './styles';
+import { AppText, Caption, Card, TierMedal } from '../../../components';
+import { useProgramRules } from '../../../contexts/AccountContext';
+import { formatNumber } from '../../../utils/numbers';
+
+export function TierLadder({ currentTier }) {
+  const { t } = useTranslation();
+  const { tiers } = useProgramRules();
+  return (
+    <Card style={styles.ladder}>
+      {tiers.map(({ tier, minLifetimePoints, multiplier }) => (
+        <View
+          key={tier}
+          accessible
+          aria-selected={tier === currentTier}
+          style={[styles.tier, tier === currentTier && styles.currentTier]}
+        >
+          <TierMedal tier={tier} />
+          <AppText
+            variant="captionStrong"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.tierName}
+          >
+            {t(`tiers.${tier}`)}
+          </AppText>
+          <Caption>{formatNumber(minLifetimePoints)}</Caption>
+          <Caption>{`${multiplier}×`}</Caption>
+        </View>
+      ))}
+    </Card>
+  );
+}
