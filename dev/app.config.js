@@ -7,5 +7,4 @@ module.exports = {
   orientation: baseConfig.orientation,
   userInterfaceStyle: baseConfig.userInterfaceStyle,
   platforms: [...baseConfig.platforms, 'web'],
-  web: { favicon: '../src/assets/splash-icon.png' },
 };

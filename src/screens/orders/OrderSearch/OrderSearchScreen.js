@@ -27,7 +27,7 @@ export function OrderSearchScreen({ navigation }) {
         <TextField
           label={t('orderSearch.label')}
           value={text}
-          inputMode="search"
+          enterKeyHint="search"
           autoFocus
           autoCorrect={false}
           onChangeText={setText}
