@@ -22,8 +22,8 @@ for (const [state, conditions] of Object.entries(CONDITIONS_BY_STATE)) {
     await app.openApp(dealer, conditions);
     await app.tapButton(t('dashboard.capture'));
     await app.getText(t(`location.states.${state}`)).waitFor({ timeout: 30_000 });
-    await app.tapButton(t('capturePod.takePhoto'));
-    await app.tapButton(t('capturePod.takePhoto'));
+    await app.tapShutter(t('capturePod.takePhoto'));
+    await app.tapShutter(t('capturePod.takePhoto'));
     await saveScreenshot(`pod-${state}`);
   });
 }
@@ -39,7 +39,7 @@ test('photo review and upload', async ({ app, page, dealer, t, saveScreenshot })
   await app.openApp(dealer);
   await app.tapButton(t('dashboard.capture'));
   await saveScreenshot('pod-no-photo');
-  await app.tapButton(t('capturePod.takePhoto'));
+  await app.tapShutter(t('capturePod.takePhoto'));
   await app.tapButton(t('photos.position', { position: 1, total: 1 }));
   await saveScreenshot('pod-photo-review');
   await app.tapButton(t('common.close'));

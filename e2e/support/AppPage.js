@@ -54,6 +54,10 @@ export class AppPage {
     return this.page.getByRole('textbox', { name: label, exact: true });
   }
 
+  getOrderCards() {
+    return this.getButton(/Order\s\d+ ·/);
+  }
+
   getBalance(formattedPoints) {
     return this.page
       .getByLabel(`Balance: ${formattedPoints} points`)
@@ -63,6 +67,12 @@ export class AppPage {
 
   async tapButton(name) {
     await this.getButton(name).first().click();
+  }
+
+  /** Taps a button that opens a sheet, and waits until the sheet has slid in. */
+  async openSheet(buttonName) {
+    await this.tapButton(buttonName);
+    await expect(this.page.getByRole('dialog')).toBeInViewport({ ratio: 0.99 });
   }
 
   /** Taps the first card or row that contains `text`. */
@@ -94,21 +104,42 @@ export class AppPage {
     await this.tapButton('Verify');
   }
 
-  /** Fills the three steps of New Request with 2,000 kg of rebar, up to the Send button. */
-  async fillRequest(dealer) {
+  async openLatestOrder() {
+    await this.tapTab('Orders');
+    await this.getOrderCards().first().click();
+  }
+
+  async fillSteelStep() {
     await this.tapButton('New Request');
     await this.tapOption('12 mm');
     await this.fillField('Quantity', '2,000');
     await this.tapButton('Next: site');
-    await this.tapButton('Yes, pin here');
-    await expect(this.getText('Pinned, within 12 m')).toBeVisible();
+  }
+
+  async fillAddressAndDealer(dealer) {
     await this.fillField('Delivery address', 'Plot 14, Kidwai Nagar');
     await this.tapButton('Next: dealer');
     await this.tapOption(dealer.pinCode);
   }
 
+  /** Fills the three steps of New Request with 2,000 kg of rebar, up to the Send button. */
+  async fillRequest(dealer) {
+    await this.fillSteelStep();
+    await this.tapButton('Yes, pin here');
+    await expect(this.getText('Pinned, within 12 m')).toBeVisible();
+    await this.fillAddressAndDealer(dealer);
+  }
+
+  /** In a browser, expo-camera reports that it is ready before the video has a frame. */
+  async tapShutter(label = 'Take photo') {
+    await this.page.waitForFunction(
+      () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+    );
+    await this.tapButton(label);
+  }
+
   async takePhoto(expectedPhotoCount = 1) {
-    await this.tapButton('Take photo');
+    await this.tapShutter();
     await expect(this.getText(`${expectedPhotoCount} of 3`)).toBeVisible();
   }
 

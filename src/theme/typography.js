@@ -31,5 +31,6 @@ export const TEXT_STYLES = {
   label: createTextStyle('Poppins_500Medium', 14),
   body: createTextStyle('Poppins_400Regular', 14),
   captionStrong: createTextStyle('Poppins_600SemiBold', 12),
+  captionMedium: createTextStyle('Poppins_500Medium', 12),
   caption: createTextStyle('Poppins_400Regular', 12),
 };

@@ -29,6 +29,11 @@ export function EmptyState({ icon, artwork, tone, title, message, children }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.xs },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
   artwork: { alignItems: 'center', paddingTop: SPACING.sm },
 });

@@ -14,6 +14,7 @@ export function TextField({
   hint,
   prefix,
   accessory,
+  isFigure = false,
   style,
   Input = TextInput,
   ...inputProps
@@ -28,7 +29,11 @@ export function TextField({
             aria-label={label}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={COLORS.textMuted}
-            style={[styles.input, inputProps.multiline && styles.multilineInput]}
+            style={[
+              styles.input,
+              inputProps.multiline && styles.multilineInput,
+              isFigure && styles.figureInput,
+            ]}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             {...inputProps}
@@ -87,6 +92,10 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_STYLES.input.fontFamily,
     fontSize: TEXT_STYLES.input.fontSize,
     color: COLORS.text,
+  },
+  figureInput: {
+    fontFamily: TEXT_STYLES.headline.fontFamily,
+    fontSize: TEXT_STYLES.headline.fontSize,
   },
   multilineInput: {
     minHeight: 72,

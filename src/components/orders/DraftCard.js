@@ -24,7 +24,7 @@ function DiscardDraftButton({ draft }) {
   return (
     <>
       <Button
-        variant="outline"
+        variant="text"
         isCompact
         label={t('drafts.discard')}
         style={styles.action}

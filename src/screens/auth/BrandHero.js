@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import logo from '../../assets/logo.svg';
 import { AppText, Hero } from '../../components';
-import { COLORS } from '../../theme';
+import { COLORS, SPACING } from '../../theme';
 
 // The height that the content and footer below the hero need.
 const CONTENT_HEIGHT = 480;
@@ -28,6 +28,6 @@ export function BrandHero() {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', justifyContent: 'center' },
+  hero: { alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.sm },
   logo: { width: 76, height: 76 },
 });

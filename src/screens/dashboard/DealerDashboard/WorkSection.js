@@ -30,6 +30,7 @@ function WorkRow({ order, action, children }) {
           lines={order.lines}
           title={describeLoad(order.lines)}
           subtitle={order.address}
+          maxSubtitleLines={2}
           onPress={() => openOrder(order)}
         >
           {children}

@@ -9,26 +9,38 @@ import { useProducts, useProgramRules } from '../../../contexts/AccountContext';
 import { useWallet } from '../../../hooks/useWallet';
 import { estimatePoints, findTierRule } from '../../../utils/points';
 
+/** The points for the typed quantities or, before there are any, for one tonne. */
+function PointsEstimate({ lines }) {
+  const { t } = useTranslation();
+  const { tiers, orders } = useProgramRules();
+  const { multiplier } = findTierRule(tiers, useWallet().data?.tier ?? 'bronze');
+  const validLines = lines.filter(
+    ({ quantityKg }) => quantityKg > 0 && quantityKg <= orders.maxQuantityKg,
+  );
+  const hasQuantity = validLines.length > 0;
+  const points = estimatePoints(
+    hasQuantity ? validLines : [{ ...lines[0], quantityKg: 1000 }],
+    multiplier,
+  );
+
+  return (
+    <View style={styles.estimate}>
+      <AppText variant="bodyStrong">{t('newRequest.estimate', { count: points })}</AppText>
+      <Caption>{hasQuantity ? t('newRequest.whenCompleted') : t('newRequest.perTonne')}</Caption>
+    </View>
+  );
+}
+
 export function RequestFooter({ label }) {
   const { t } = useTranslation();
   const { values, status, isValid, isSubmitting, submitForm } = useFormikContext();
   const products = useProducts();
-  const { tiers, orders } = useProgramRules();
-  const { multiplier } = findTierRule(tiers, useWallet().data?.tier ?? 'bronze');
-  const validLines = values.lines
-    .map((line) => resolveLine(line, products))
-    .filter(({ quantityKg }) => quantityKg <= orders.maxQuantityKg);
 
   return (
     <>
       <ErrorText message={isValid ? status : t('errors.validation_failed')} />
       <Row>
-        <View style={styles.estimate}>
-          <AppText variant="bodyStrong">
-            {t('newRequest.estimate', { count: estimatePoints(validLines, multiplier) })}
-          </AppText>
-          <Caption>{t('newRequest.whenCompleted')}</Caption>
-        </View>
+        <PointsEstimate lines={values.lines.map((line) => resolveLine(line, products))} />
         <Button
           label={label}
           isLoading={isSubmitting}

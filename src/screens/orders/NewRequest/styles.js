@@ -19,7 +19,6 @@ export const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   selectedProduct: { borderColor: COLORS.primary, backgroundColor: COLORS.primaryTint },
-  productName: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
   pinChoice: { flexGrow: 1 },
   columns: { flexDirection: 'row', gap: SPACING.md },
   pinCodeField: { flex: 2 },

@@ -27,6 +27,7 @@ export function AmountField({ balance }) {
         label={t('fields.amount')}
         prefix={values.unit === 'rupees' ? '₹' : undefined}
         inputMode="decimal"
+        isFigure
         hint={
           points
             ? t('wallet.conversion', { points, rupees: formatRupees(points * rupeesPerPoint) })

@@ -37,6 +37,7 @@ export function LineEditor({ index, children }) {
         name={`${fieldPath}.quantity`}
         label={t('fields.quantity')}
         inputMode="decimal"
+        isFigure
         hint={joinParts(
           resolvedLine.quantityKg > 0 && t('units.kgAmount', { value: resolvedLine.quantityKg }),
           barCount > 0 && t('newRequest.barCount', { count: barCount }),

@@ -6,11 +6,11 @@ import { useProducts } from '../../../../contexts/AccountContext';
 import { styles } from '../styles';
 
 export function ProductGrid({ selectedId, onSelect }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const activeProducts = useProducts().filter(({ active }) => active);
   return (
     <View role="radiogroup" aria-label={t('fields.product')} style={styles.productGrid}>
-      {activeProducts.map(({ id, line, displayName }) => (
+      {activeProducts.map(({ id, line }) => (
         <View key={id} style={styles.productCell}>
           <Touchable
             role="radio"
@@ -19,11 +19,9 @@ export function ProductGrid({ selectedId, onSelect }) {
             onPress={() => onSelect(id)}
           >
             <ProductArtwork productLine={line} size={44} />
-            <View style={styles.productName}>
-              <AppText variant="caption" align="center" numberOfLines={2} adjustsFontSizeToFit>
-                {displayName[i18n.language]}
-              </AppText>
-            </View>
+            <AppText variant="captionMedium" numberOfLines={1} adjustsFontSizeToFit>
+              {t(`newRequest.productLabels.${line}`)}
+            </AppText>
           </Touchable>
         </View>
       ))}
