@@ -3,8 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import ImageOps
-from PIL.JpegImagePlugin import JpegImageFile
+from PIL import Image, ImageOps
 
 from app.core.errors import FieldErrorCode, InvalidFieldError
 
@@ -17,28 +16,36 @@ JPEG_QUALITY = 80
 DECODER_POOL = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo-decoder")
 
 
-def check_photo_limit(field: str, size: int, limit: int, unit: str) -> None:
-    if size > limit:
-        message = f"must be at most {limit} {unit}"
-        raise InvalidFieldError(field, FieldErrorCode.PHOTO_TOO_LARGE, message, limit)
+def create_size_error(field: str, limit: int, unit: str) -> InvalidFieldError:
+    message = f"must be at most {limit} {unit}"
+    return InvalidFieldError(field, FieldErrorCode.PHOTO_TOO_LARGE, message, limit)
 
 
-def reencode_photo(file: BinaryIO, field: str) -> bytes:
-    content = file.read(MAX_PHOTO_BYTES + 1)
-    check_photo_limit(field, len(content), MAX_PHOTO_BYTES, "bytes")
+def reencode_jpeg(content: bytes) -> bytes:
     output = BytesIO()
-    try:
-        with JpegImageFile(BytesIO(content)) as image:
-            check_photo_limit(field, image.width * image.height, MAX_PHOTO_PIXELS, "pixels")
-            ImageOps.exif_transpose(image, in_place=True)
-            # Pillow would copy the comment and other metadata in `info` to the new file.
-            image.info.clear()
-            image.convert("RGB").save(output, "JPEG", quality=JPEG_QUALITY)
-    except (OSError, SyntaxError, ValueError):
-        raise InvalidFieldError(field, FieldErrorCode.INVALID_PHOTO, "must be a JPEG") from None
+    with Image.open(BytesIO(content), formats=["JPEG"]) as image:
+        if image.width * image.height > MAX_PHOTO_PIXELS:
+            raise Image.DecompressionBombError
+        ImageOps.exif_transpose(image, in_place=True)
+        # Pillow would copy the comment and other metadata in `info` to the new file.
+        image.info.clear()
+        image.convert("RGB").save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
+
+
+def read_photo(file: BinaryIO, field: str) -> bytes:
+    content = file.read(MAX_PHOTO_BYTES + 1)
+    if len(content) > MAX_PHOTO_BYTES:
+        raise create_size_error(field, MAX_PHOTO_BYTES, "bytes")
+    try:
+        return reencode_jpeg(content)
+    except Image.DecompressionBombError:
+        raise create_size_error(field, MAX_PHOTO_PIXELS, "pixels") from None
+    except Exception as error:
+        # Corrupt EXIF data makes Pillow raise IndexError, TypeError, struct.error and more.
+        raise InvalidFieldError(field, FieldErrorCode.INVALID_PHOTO, "must be a JPEG") from error
 
 
 async def sanitize_photo(file: BinaryIO, field: str) -> bytes:
     """Return the JPEG in `file` upright and without metadata, or raise an error for `field`."""
-    return await asyncio.wrap_future(DECODER_POOL.submit(reencode_photo, file, field))
+    return await asyncio.wrap_future(DECODER_POOL.submit(read_photo, file, field))

@@ -3,6 +3,8 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
+from app.core.errors import InvalidFieldError
+from app.deliveries.photos import read_photo
 from tests.support.client import get_field_errors
 from tests.support.orders import create_image, post_photos, upload_photos
 
@@ -62,3 +64,21 @@ async def test_invalid_photo_count_is_named(dealer, order, photo_count, expected
 
 async def test_oversized_body_is_refused(dealer, order):
     assert (await post_photos(dealer, order, create_padded_image(7_000_000))).status_code == 413
+
+
+@pytest.mark.filterwarnings("ignore:::PIL")
+@pytest.mark.parametrize("byte", [b"\x00", b"\x02", b"\x1a", b"\xff"])
+def test_corrupt_header_gives_a_photo_or_a_field_error(byte):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Artist: "artist"})
+    photo = create_image(exif=exif)
+    outcomes = set()
+
+    for index in range(len(photo)):
+        try:
+            read_photo(BytesIO(photo[:index] + byte + photo[index + 1 :]), "photos.0")
+            outcomes.add("accepted")
+        except InvalidFieldError as error:
+            outcomes.add(error.response.fields[0].code)
+
+    assert outcomes == {"accepted", "invalid_photo"}
