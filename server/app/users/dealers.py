@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import Label
-from sqlmodel import ARRAY, String, any_, bindparam, col, not_, tuple_
+from sqlmodel import any_, bindparam, col, func, not_, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.database import fetch_rows, select_columns
@@ -23,11 +23,13 @@ SORT_COLUMNS: tuple[Label[Any], ...] = (
 SORT_KEY = TypeAdapter(tuple[bool, bool, Name, UUID])
 get_sort_key = itemgetter(*(column.name for column in SORT_COLUMNS))
 
+# One string, because binding about a thousand array elements costs more than the query.
+NEARBY_PIN_CODES = func.string_to_array(bindparam("nearby_pin_codes"), ",")
 SELECT_DEALERS = (
     select_columns(*SORT_COLUMNS, User.city, User.pin_code, User.is_verified)
     .where(
         col(User.role) == Role.DEALER,
-        col(User.pin_code) == any_(bindparam("nearby_pin_codes", type_=ARRAY(String))),
+        col(User.pin_code) == any_(NEARBY_PIN_CODES),
         col(User.deleted_at).is_(None),
         not_(col(User.is_unlisted)),
     )
@@ -53,7 +55,7 @@ async def list_dealers(session: AsyncSession, site_pin_code: str, query: PageQue
         session,
         statement,
         site_pin_code=site_pin_code,
-        nearby_pin_codes=list(find_nearby_pin_codes(site_pin_code)),
+        nearby_pin_codes=",".join(find_nearby_pin_codes(site_pin_code)),
         row_count=query.limit + 1,
     )
     rows, next_cursor = split_page(rows, query.limit, get_sort_key)
