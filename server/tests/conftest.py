@@ -15,6 +15,7 @@ from dev.gateways import create_stand_in_gateways
 from tests.support.client import ApiClient, register_user
 from tests.support.database import create_test_database
 from tests.support.orders import create_order_in_status
+from tests.support.races import fill_connection_pool
 from tests.support.settings import PRODUCTION_SETTINGS
 
 # 11:30 in Asia/Kolkata.
@@ -40,6 +41,7 @@ def production_environment(monkeypatch):
 async def running_app(settings):
     app = create_app(settings, gateways=None)
     async with app.router.lifespan_context(app):
+        await fill_connection_pool(app.state.session_factory)
         yield app
 
 

@@ -1,14 +1,25 @@
 import asyncio
+from contextlib import AsyncExitStack
 from unittest.mock import patch
 
 from sqlmodel import text
 from sqlmodel.ext.asyncio.session import AsyncSession
+
+from app.core.database import POOL_SIZE
 
 TIMEOUT_SECONDS = 10
 COUNT_BLOCKED_CONNECTIONS = text(
     "SELECT count(*) FROM pg_stat_activity"
     " WHERE datname = current_database() AND wait_event_type = 'Lock'"
 )
+
+
+async def fill_connection_pool(session_factory):
+    """Without open connections, one request would finish while its rival is still connecting."""
+    async with AsyncExitStack() as stack:
+        for _ in range(POOL_SIZE):
+            session = await stack.enter_async_context(session_factory())
+            await session.connection()
 
 
 async def wait_until_blocked_or_done(app, task):
