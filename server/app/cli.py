@@ -7,10 +7,12 @@ from typing import Annotated
 import typer
 
 from app.app_factory import create_unconfigured_app
+from app.ledger_audit.commands import audit_ledger
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False)
+cli.command()(audit_ledger)
 
 
 @cli.callback()
