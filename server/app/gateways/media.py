@@ -1,6 +1,7 @@
 import asyncio
 import logging
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from typing import Protocol, TypeVar
 
 import boto3
@@ -14,7 +15,9 @@ logger = logging.getLogger(__name__)
 
 ResultT = TypeVar("ResultT")
 
+MAX_CONCURRENT_CALLS = 10
 S3_CLIENT_CONFIG = Config(
+    max_pool_connections=MAX_CONCURRENT_CALLS,
     connect_timeout=2,
     read_timeout=4,
     retries={"total_max_attempts": 2},
@@ -37,16 +40,12 @@ class MediaStore(Protocol):
     async def delete_object(self, key: str) -> None: ...
 
 
-async def run_s3_call(call: Callable[[], ResultT]) -> ResultT:
-    try:
-        return await asyncio.to_thread(call)
-    except (BotoCoreError, ClientError) as error:
-        logger.error("Media store unavailable: %s", error)
-        raise MediaStoreUnavailableError from error
-
-
 class S3MediaStore:
-    def __init__(self, settings: ProductionSettings) -> None:
+    def __init__(self, settings: ProductionSettings, timeout_seconds: float = 10) -> None:
+        self._timeout_seconds = timeout_seconds
+        # Not the event loop's default executor: a hanging store would fill it, and block the
+        # host name lookups and TLS set-up that the database and mail clients run there.
+        self._executor = ThreadPoolExecutor(MAX_CONCURRENT_CALLS, thread_name_prefix="media-store")
         self._bucket = settings.s3_bucket
         self._client = boto3.client(
             "s3",
@@ -58,17 +57,26 @@ class S3MediaStore:
         )
 
     async def save_object(self, key: str, content: bytes) -> None:
-        await run_s3_call(
+        await self._run_call(
             lambda: self._client.put_object(
                 Bucket=self._bucket, Key=key, Body=content, ContentType="image/jpeg"
             )
         )
 
     async def load_object(self, key: str) -> bytes | None:
-        return await run_s3_call(lambda: self._read_object(key))
+        return await self._run_call(lambda: self._read_object(key))
 
     async def delete_object(self, key: str) -> None:
-        await run_s3_call(lambda: self._client.delete_object(Bucket=self._bucket, Key=key))
+        await self._run_call(lambda: self._client.delete_object(Bucket=self._bucket, Key=key))
+
+    async def _run_call(self, call: Callable[[], ResultT]) -> ResultT:
+        try:
+            # Unlike the client's timeouts, this one includes the wait for a thread.
+            async with asyncio.timeout(self._timeout_seconds):
+                return await asyncio.wrap_future(self._executor.submit(call))
+        except (BotoCoreError, ClientError, TimeoutError) as error:
+            logger.error("Media store unavailable: %r", error)
+            raise MediaStoreUnavailableError from error
 
     def _read_object(self, key: str) -> bytes | None:
         try:

@@ -1,3 +1,6 @@
+import asyncio
+import socket
+
 import httpx2
 import pytest
 from moto.server import ThreadedMotoServer
@@ -7,9 +10,9 @@ from app.gateways.media import MediaStoreUnavailableError, S3MediaStore
 from tests.support.settings import PRODUCTION_SETTINGS
 
 
-def create_store(endpoint_url, bucket="photos"):
+def create_store(endpoint_url, bucket="photos", **store_options):
     overrides = {"s3_endpoint_url": endpoint_url, "s3_bucket": bucket}
-    return S3MediaStore(ProductionSettings(**PRODUCTION_SETTINGS | overrides))
+    return S3MediaStore(ProductionSettings(**PRODUCTION_SETTINGS | overrides), **store_options)
 
 
 @pytest.fixture(scope="module")
@@ -47,3 +50,29 @@ async def test_missing_bucket_is_unavailable(s3_url):
 async def test_refused_connection_is_unavailable(unused_tcp_port):
     with pytest.raises(MediaStoreUnavailableError):
         await create_store(f"http://127.0.0.1:{unused_tcp_port}").save_object("photo.jpg", b"")
+
+
+@pytest.fixture
+def hanging_url():
+    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
+        yield f"http://127.0.0.1:{listening_socket.getsockname()[1]}"
+
+
+async def test_hanging_store_times_out(hanging_url):
+    with pytest.raises(MediaStoreUnavailableError) as error_info:
+        await create_store(hanging_url, timeout_seconds=0.2).load_object("photo.jpg")
+
+    assert isinstance(error_info.value.__cause__, TimeoutError)
+
+
+async def test_hanging_store_leaves_the_default_executor_free(hanging_url):
+    store = create_store(hanging_url)
+    # The default executor has at most 32 threads.
+    loads = [asyncio.create_task(store.load_object("photo.jpg")) for _ in range(32)]
+    other_call = asyncio.create_task(asyncio.to_thread(socket.gethostname))
+
+    done, pending = await asyncio.wait([*loads, other_call], return_when=asyncio.FIRST_COMPLETED)
+    for task in pending:
+        task.cancel()
+
+    assert done == {other_call}
