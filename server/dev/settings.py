@@ -4,7 +4,7 @@ from pydantic import PostgresDsn, SecretStr
 from pydantic_settings import SettingsConfigDict
 from sqlalchemy import make_url
 
-from app.core.settings import Settings
+from app.core.settings import DatabaseUrl, Settings
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 
@@ -15,7 +15,7 @@ class DevSettings(Settings):
     model_config = SettingsConfigDict(env_file=SERVER_DIRECTORY.parent / ".env", extra="ignore")
 
     port: int = 8000
-    database_url: PostgresDsn = PostgresDsn(
+    database_url: DatabaseUrl = PostgresDsn(
         "postgresql://postgres:postgres@localhost:5432/sariya_saathi_dev"
     )
     # Shorter than the production settings accept, so it cannot be deployed by mistake.

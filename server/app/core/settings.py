@@ -1,7 +1,9 @@
+import re
 from typing import Annotated, Literal, Self, TypeVar
 
 from pydantic import (
     AfterValidator,
+    BeforeValidator,
     Field,
     HttpUrl,
     NonNegativeInt,
@@ -17,6 +19,11 @@ from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "[::1]"}
+
+
+def normalize_database_scheme(url: object) -> str:
+    """Accept the postgres:// scheme that many providers issue and SQLAlchemy refuses."""
+    return re.sub("^postgres://", "postgresql://", str(url))
 
 
 def validate_secret_strength(secret: SecretStr) -> SecretStr:
@@ -40,6 +47,7 @@ def validate_https(url: HttpUrl) -> HttpUrl:
     return url
 
 
+DatabaseUrl = Annotated[PostgresDsn, BeforeValidator(normalize_database_scheme)]
 SecureUrl = Annotated[HttpUrl, AfterValidator(validate_https)]
 
 
@@ -48,7 +56,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
-    database_url: PostgresDsn = Field(repr=False)
+    database_url: DatabaseUrl = Field(repr=False)
 
 
 class Settings(DatabaseSettings):

@@ -37,3 +37,9 @@ def test_invalid_setting_is_named_without_its_value(monkeypatch, name, value):
 
 def test_repr_holds_no_password():
     assert "-password" not in repr(load_settings(ProductionSettings))
+
+
+def test_postgres_scheme_becomes_the_one_that_sqlalchemy_accepts(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "postgres://127.0.0.1/unused")
+
+    assert str(load_settings(ProductionSettings).database_url) == "postgresql://127.0.0.1/unused"
