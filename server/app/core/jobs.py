@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
@@ -13,6 +14,8 @@ from app.gateways import Gateways
 logger = logging.getLogger(__name__)
 
 MAX_ROWS_PER_RUN = 500
+# For jobs that call a provider, and release their connection while they wait for it.
+PROVIDER_CONCURRENCY = 8
 
 ModelT = TypeVar("ModelT", bound=SQLModel)
 
@@ -29,6 +32,7 @@ async def process_due_rows(
     *conditions: Any,
     order_by: Any,
     process_row: Callable[[AsyncSession, ModelT], Awaitable[None]],
+    concurrency: int = 1,
 ) -> None:
     """Call `process_row` on each row that meets `conditions`, in a transaction of its own.
 
@@ -41,12 +45,16 @@ async def process_due_rows(
         keys = (await session.exec(due_keys)).all()
 
     claim = select(model).where(*conditions).with_for_update(skip_locked=True, key_share=True)
-    for key in keys:
+    semaphore = asyncio.Semaphore(concurrency)
+
+    async def claim_and_process_row(key: object) -> None:
         try:
-            async with context.session_factory() as session:
+            async with semaphore, context.session_factory() as session:
                 row = (await session.exec(claim.where(primary_key == key))).first()
                 if row is not None:
                     await process_row(session, row)
                     await session.commit()
         except Exception:
             logger.exception("Processing %s %s failed", model.__name__, key)
+
+    await asyncio.gather(*map(claim_and_process_row, keys))

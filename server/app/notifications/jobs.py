@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
 from app.core.database import fetch_rows
-from app.core.jobs import JobContext, process_due_rows
+from app.core.jobs import PROVIDER_CONCURRENCY, JobContext, process_due_rows
 from app.gateways.push import (
     PushData,
     PushDeliveryError,
@@ -86,4 +86,5 @@ async def send_due_pushes(context: JobContext) -> None:
         col(Notification.push_due_at) <= get_current_time(),
         order_by=Notification.push_due_at,
         process_row=partial(push_notification, context.gateways.push),
+        concurrency=PROVIDER_CONCURRENCY,
     )

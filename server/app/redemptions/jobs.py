@@ -5,7 +5,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
-from app.core.jobs import JobContext, process_due_rows
+from app.core.jobs import PROVIDER_CONCURRENCY, JobContext, process_due_rows
 from app.gateways.payout import PayoutGateway, PayoutOutcome, PayoutRequest
 from app.redemptions.models import Redemption
 from app.redemptions.settlement import lock_redemption, settle_redemption, start_processing
@@ -63,4 +63,5 @@ async def pay_due_redemptions(context: JobContext) -> None:
             col(Redemption.next_attempt_at) <= get_current_time(),
             order_by=Redemption.next_attempt_at,
             process_row=partial(attempt_payout, payout),
+            concurrency=PROVIDER_CONCURRENCY,
         )

@@ -17,6 +17,7 @@ class Provider:
     status_code: int = 200
     body: str = "{}"
     requests: list = field(default_factory=list)
+    client_ports: set = field(default_factory=set)
 
 
 provider_app = FastAPI()
@@ -26,6 +27,7 @@ provider_app = FastAPI()
 async def answer_request(request: Request):
     provider = request.app.state.provider
     provider.requests.append((request.headers, await request.json()))
+    provider.client_ports.add(request.client.port)
     return Response(provider.body, provider.status_code)
 
 
@@ -48,8 +50,10 @@ def provider():
 
 
 @pytest.fixture
-def endpoint(provider_url, provider):
-    return JsonEndpoint(f"{provider_url}/answer", API_KEY)
+async def endpoint(provider_url, provider):
+    json_endpoint = JsonEndpoint(f"{provider_url}/answer", API_KEY)
+    async with json_endpoint.client:
+        yield json_endpoint
 
 
 @pytest.fixture(params=["hangs", "refuses connections"])

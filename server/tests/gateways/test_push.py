@@ -59,3 +59,10 @@ async def test_refusal_raises(endpoint, provider, status_code, expected_error):
 async def test_unreachable_relay_raises(unreachable_endpoint):
     with pytest.raises(PushDeliveryError):
         await send_message(unreachable_endpoint)
+
+
+async def test_consecutive_messages_share_a_connection(endpoint, provider):
+    for push_token in ("token-1", "token-2"):
+        await send_message(endpoint, push_token)
+
+    assert len(provider.client_ports) == 1
