@@ -1,12 +1,9 @@
 import httpx2
 
 
-class ApiClient(httpx2.AsyncClient):
-    def __init__(self, app, **transport_options):
-        transport = httpx2.ASGITransport(app, **transport_options)
-        super().__init__(transport=transport, base_url="http://api.test")
-        self.token = None
-        self.user_id = None
+class HttpApiClient(httpx2.AsyncClient):
+    token = None
+    user_id = None
 
     def set_token(self, token):
         self.token = token
@@ -29,6 +26,14 @@ class ApiClient(httpx2.AsyncClient):
         while cursor := pages[-1]["nextCursor"]:
             pages.append(await self.get_json(path, cursor=cursor, **params))
         return [[item[field] for item in page["items"]] for page in pages]
+
+
+class ApiClient(HttpApiClient):
+    """Calls an ASGI app in this process."""
+
+    def __init__(self, app, **transport_options):
+        transport = httpx2.ASGITransport(app, **transport_options)
+        super().__init__(transport=transport, base_url="http://api.test")
 
 
 def read_json(response):
