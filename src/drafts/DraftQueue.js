@@ -145,8 +145,11 @@ export class DraftQueue {
   }
 
   async #updateDraft(draft) {
-    await writeDraft(this.#userId, draft);
+    // A response can arrive after its draft was removed, and must not store the draft again.
+    if (!this.#entries.some((entry) => entry.draft.id === draft.id)) return;
     this.#updateEntry(draft.id, { draft });
+    // On a full disk the earlier version stays stored, and sending that again is idempotent.
+    await writeDraft(this.#userId, draft).catch(() => {});
   }
 
   #dropEntry(draftId) {
