@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useIsInForeground } from './useIsInForeground';
 import { useAdapters } from '../contexts/AdaptersContext';
 
+const ACCESS_CHECK_INTERVAL_MS = 2000;
 const FIX_TIMEOUT_MS = 20_000;
 const MAX_FIX_AGE_MS = 2 * 60_000;
 
@@ -13,13 +14,28 @@ function useLocationAccess(attemptCount) {
   const [access, setAccess] = useState(null);
   const hasPrompted = access !== null;
 
+  // A failed request counts as a denial, so that the user can go on without a position.
+  const storeAccess = useEffectEvent((accessPromise) =>
+    accessPromise.catch(() => 'denied').then(setAccess),
+  );
+
   useEffect(() => {
-    location.requestAccess().then(setAccess);
+    storeAccess(location.requestAccess());
   }, [location, attemptCount]);
 
   useEffect(() => {
-    if (hasPrompted && isInForeground) location.getAccess().then(setAccess);
+    if (hasPrompted && isInForeground) storeAccess(location.getAccess());
   }, [location, hasPrompted, isInForeground]);
+
+  // Android's quick settings turn location on while the app stays in the foreground.
+  useEffect(() => {
+    if (access !== 'disabled') return;
+    const intervalId = setInterval(
+      () => storeAccess(location.getAccess()),
+      ACCESS_CHECK_INTERVAL_MS,
+    );
+    return () => clearInterval(intervalId);
+  }, [location, access]);
 
   return access;
 }
