@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 
 import { keepFirstPage } from '../config/cachePersistence';
 
@@ -18,11 +18,13 @@ export function usePagedQuery({ queryKey, fetchPage, ...options }) {
     ...options,
   });
 
-  // By default a refetch requests every loaded page in turn.
+  // By default a refetch requests every loaded page in turn. Offline, those pages are the only copy.
   function refetchFirstPage() {
-    queryClient.setQueryData(queryKey, (data) => data && keepFirstPage(data), {
-      updatedAt: query.dataUpdatedAt,
-    });
+    if (onlineManager.isOnline()) {
+      queryClient.setQueryData(queryKey, (data) => data && keepFirstPage(data), {
+        updatedAt: query.dataUpdatedAt,
+      });
+    }
     return query.refetch();
   }
 

@@ -38,5 +38,9 @@ export function useCreateRedemption(idempotencyKey) {
       queryClient.setQueryData(queryKeys.redemption(redemption.id), redemption);
       invalidateResources(queryClient, ['redemptions', 'wallet']);
     },
+    // A conflict means that the balance or the allowance on screen is outdated.
+    onError: (error) => {
+      if (error.status === 409) invalidateResources(queryClient, ['redemptions', 'wallet']);
+    },
   });
 }
