@@ -29,6 +29,11 @@ function BackgroundSync() {
   return null;
 }
 
+/** A push tap can change `orderId` in place. The key closes the previous order's sheet or photo. */
+function OrderDetailRoute(props) {
+  return <OrderDetailScreen key={props.route.params.orderId} {...props} />;
+}
+
 export function MainNavigator() {
   return (
     <BottomSheetModalProvider>
@@ -42,7 +47,7 @@ export function MainNavigator() {
           <Stack.Screen name="NewRequest" component={NewRequestScreen} />
           <Stack.Screen name="FilteredOrders" component={FilteredOrdersScreen} />
           <Stack.Screen name="OrderSearch" component={OrderSearchScreen} />
-          <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+          <Stack.Screen name="OrderDetail" component={OrderDetailRoute} />
           <Stack.Screen name="CapturePod" component={CapturePodScreen} />
           <Stack.Screen name="Redeem" component={RedeemScreen} />
           <Stack.Screen name="RedemptionList" component={RedemptionListScreen} />
