@@ -42,12 +42,16 @@ export function serializeCache(persistedClient) {
   return JSON.stringify({ ...persistedClient, clientState: { mutations: [], queries } });
 }
 
-export const persistOptions = {
-  persister: createAsyncStoragePersister({
+export function createCachePersister() {
+  return createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'query-cache',
     serialize: serializeCache,
-  }),
+  });
+}
+
+export const persistOptions = {
+  persister: createCachePersister(),
   buster: CACHE_FORMAT_VERSION,
   maxAge: Infinity,
   dehydrateOptions: {

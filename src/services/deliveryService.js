@@ -11,8 +11,6 @@ export async function uploadPodPhoto(orderId, uploadPart, onProgress) {
   const formData = new FormData();
   formData.append('photos', uploadPart);
   const response = await apiClient.post(`/pods/${orderId}/photos`, formData, {
-    // On a phone axios would default to a URL-encoded type, which Android rejects for a FormData.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: (event) => onProgress(Math.min(event.progress ?? 0, 1)),
   });

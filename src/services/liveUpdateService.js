@@ -3,7 +3,7 @@ import { ExponentialBackoff, WebsocketBuilder } from 'websocket-ts';
 import { apiClient } from './apiClient';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
-const FIRST_RECONNECT_DELAY_MS = 500;
+const BACKOFF_BASE_MS = 500;
 const MAX_BACKOFF_EXPONENT = 6;
 
 /**
@@ -18,7 +18,7 @@ const MAX_BACKOFF_EXPONENT = 6;
 export function subscribeToLiveUpdates(token, { onReady, onUpdate, onUnauthorized }) {
   const url = `${apiClient.defaults.baseURL.replace(/^http/, 'ws')}/live-updates`;
   const socket = new WebsocketBuilder(url)
-    .withBackoff(new ExponentialBackoff(FIRST_RECONNECT_DELAY_MS, MAX_BACKOFF_EXPONENT))
+    .withBackoff(new ExponentialBackoff(BACKOFF_BASE_MS, MAX_BACKOFF_EXPONENT))
     .onOpen(() => socket.send(JSON.stringify({ token })))
     .onMessage((_socket, event) => {
       const message = JSON.parse(event.data);
