@@ -13,11 +13,11 @@ PRODUCTS = (
     ("rebar", "Rebar", "सरिया", 50),
     ("premium_bar", "Premium bar", "प्रीमियम सरिया", 70),
     ("wires", "Wires", "तार", 40),
-    ("round", "Round bars", "गोल बार", 45),
-    ("square", "Square bars", "चौकोर बार", 45),
+    ("round", "Round bars", "राउंड बार", 45),
+    ("square", "Square bars", "स्क्वायर बार", 45),
     ("angles", "Angles", "एंगल", 55),
     ("channels", "Channels", "चैनल", 55),
-    ("girders", "Girders", "गार्डर", 60),
+    ("girders", "Girders", "गर्डर", 60),
 )
 
 products = sa.table("products", *map(sa.column, COLUMN_NAMES))
