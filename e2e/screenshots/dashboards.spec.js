@@ -1,5 +1,5 @@
 import { rewriteResponses, test } from './fixtures';
-import { createOrder, createUser } from '../support/api';
+import { createOrder, createUser, earnPoints } from '../support/api';
 
 const FULL_LENGTH = { isFullLength: true };
 
@@ -7,6 +7,11 @@ test('mistri', async ({ app, t, openAsDemoUser, saveScreenshot }) => {
   await openAsDemoUser('mistri');
   await app.getButton(t('newRequest.title')).waitFor();
   await saveScreenshot('dashboard-mistri');
+});
+
+test('notifications', async ({ app, mistri, dealer, t, saveScreenshot }) => {
+  await earnPoints({ requester: mistri, dealer, points: 5000 });
+  await app.openApp(mistri);
   await app.tapRow(t('notifications.title'));
   await saveScreenshot('notifications');
 });

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     minWidth: '22%',
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderWidth: 1,
     borderColor: COLORS.border,
     borderRadius: RADII.field,

@@ -15,5 +15,10 @@ export function LinkButton({ label, color = COLORS.primary, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget },
+  button: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+  },
 });

@@ -46,7 +46,7 @@ export function PagedList({
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <View style={styles.item}>
+        <View style={[styles.item, query.data && styles.emptyState]}>
           {query.data ? emptyState : <QueryPlaceholder query={query} />}
         </View>
       }
@@ -71,5 +71,6 @@ export function PagedList({
 
 const styles = StyleSheet.create({
   item: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  emptyState: { paddingTop: SPACING.xxl },
   compactItem: { gap: 0, paddingTop: 0 },
 });

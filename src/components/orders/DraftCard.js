@@ -9,8 +9,10 @@ import { useDraftQueue } from '../../contexts/DraftQueueContext';
 import { useDraftEntries } from '../../hooks/useDrafts';
 import { COLORS } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { Caption } from '../basics/AppText';
 import { Badge } from '../basics/Badge';
 import { Button } from '../controls/Button';
+import { LinkButton } from '../controls/LinkButton';
 import { Sheet } from '../feedback/Sheet';
 import { ErrorText } from '../forms/Field';
 import { Card } from '../layout/Card';
@@ -23,13 +25,7 @@ function DiscardDraftButton({ draft }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button
-        variant="text"
-        isCompact
-        label={t('drafts.discard')}
-        style={styles.action}
-        onPress={() => setIsConfirming(true)}
-      />
+      <LinkButton label={t('drafts.discard')} onPress={() => setIsConfirming(true)} />
       {isConfirming ? (
         <Sheet
           icon="trash-can-outline"
@@ -49,7 +45,7 @@ function DiscardDraftButton({ draft }) {
   );
 }
 
-function DraftActions({ draft, status }) {
+function DraftRemedyButton({ draft, status }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draftQueue = useDraftQueue();
@@ -59,22 +55,11 @@ function DraftActions({ draft, status }) {
     else navigation.navigate('NewRequest', { draft });
   }
 
-  return (
-    <Row>
-      <DiscardDraftButton draft={draft} />
-      {status === 'failed' ? (
-        <Button
-          isCompact
-          label={t('common.retry')}
-          style={styles.action}
-          onPress={draftQueue.retryDrafts}
-        />
-      ) : null}
-      {status === 'refused' ? (
-        <Button isCompact label={t('common.edit')} style={styles.action} onPress={editDraft} />
-      ) : null}
-    </Row>
-  );
+  if (status === 'failed')
+    return <Button isCompact label={t('common.retry')} onPress={draftQueue.retryDrafts} />;
+  return status === 'refused' ? (
+    <Button isCompact label={t('common.edit')} onPress={editDraft} />
+  ) : null;
 }
 
 /** @param {{entry: import('../../drafts/DraftQueue').DraftEntry}} props */
@@ -98,15 +83,18 @@ export function DraftCard({ entry: { draft, status, progress } }) {
     <Card style={styles.card}>
       <OrderLinesRow
         {...rowProps}
-        subtitle={t(`drafts.status.${status}`)}
-        maxSubtitleLines={0}
-        trailing={<Badge icon="cloud-upload-outline" label={t('drafts.badge')} />}
+        subtitle={(draft.order ?? draft.request).address}
+        trailing={status === 'sending' ? null : <DiscardDraftButton draft={draft} />}
       />
+      <Row>
+        <Caption style={styles.status}>{t(`drafts.status.${status}`)}</Caption>
+        <Badge icon="cloud-upload-outline" label={t('drafts.badge')} />
+      </Row>
       {isPod && status === 'sending' ? (
         <RibbedProgressBar fraction={progress} label={t('drafts.uploadProgress')} />
       ) : null}
       {status === 'refused' ? <ErrorText message={getErrorMessage(draft.refusal)} /> : null}
-      {status === 'sending' ? null : <DraftActions draft={draft} status={status} />}
+      <DraftRemedyButton draft={draft} status={status} />
     </Card>
   );
 }
@@ -118,5 +106,5 @@ export function DraftCards() {
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderStyle: 'dashed', borderColor: COLORS.textMuted },
-  action: { flex: 1 },
+  status: { flex: 1 },
 });

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   skeleton: { gap: SPACING.lg, paddingVertical: SPACING.sm },
   balanceRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
   },

@@ -33,6 +33,7 @@ export function CodeEntryScreen({ navigation, route }) {
 
   function showError(error) {
     setErrorMessage(getErrorMessage(error));
+    if (error.retryAfterSeconds) restartCountdown(error.retryAfterSeconds);
   }
 
   function changeCode(nextCode) {

@@ -1,42 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  NoOrdersState,
-  Notice,
-  SkeletonLine,
-  WalletSummary,
-} from '../../../components';
+import { Button, Card, NoOrdersState, Notice, WalletSummary } from '../../../components';
 import { useDashboard } from '../../../hooks/useDashboard';
 import { AWAITING_PROOF_FILTERS } from '../../../hooks/useOrders';
 import { formatNumber } from '../../../utils/numbers';
 import { DashboardLayout } from '../DashboardLayout';
 import { EarningGuide } from '../EarningGuide';
 import { FigureRow } from '../FigureRow';
+import { FlaggedOrdersLink } from '../StatusLink';
 import { AwaitingProofRow, ToDispatchRow, WorkSection } from './WorkSection';
+
+/** Shows a dash until the count is loaded. */
+function formatCount(count) {
+  return count === undefined ? '–' : formatNumber(count);
+}
 
 function DealerFigures({ dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!dashboard) return <SkeletonLine width="100%" height={93} isOnNavy />;
 
   function createListFigure(count, label, filters) {
     return {
-      value: formatNumber(count),
+      value: formatCount(count),
       label,
       onPress: () => navigation.navigate('FilteredOrders', { title: label, filters }),
     };
   }
 
-  const { statusCounts, dispatchedTodayCount } = dashboard;
+  const { statusCounts = {}, dispatchedTodayCount } = dashboard ?? {};
   return (
     <FigureRow
       isOnNavy
       figures={[
         {
-          value: formatNumber(statusCounts.requested),
+          value: formatCount(statusCounts.requested),
           label: t('dashboard.pendingRequests'),
           onPress: () => navigation.navigate('Requests'),
         },
@@ -116,6 +114,7 @@ export function DealerDashboardScreen({ navigation }) {
         <WalletSummary wallet={query.data?.wallet} />
       </Card>
       <DealerWork dashboard={query.data} />
+      <FlaggedOrdersLink count={query.data?.statusCounts.flagged} />
     </DashboardLayout>
   );
 }

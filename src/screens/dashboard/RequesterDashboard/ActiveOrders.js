@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Icon, ListRow } from '../../../components';
+import { Button, Card, Icon, ListRow, NewRequestButton } from '../../../components';
 import { useProgramRules } from '../../../contexts/AccountContext';
 import { useOpenOrder } from '../../../hooks/useOpenRecord';
 import { useOrderTexts } from '../../../hooks/useOrderTexts';
-import { COLORS, TONES } from '../../../theme';
+import { COLORS } from '../../../theme';
 import { formatNumber } from '../../../utils/numbers';
-import { ORDER_STATUSES } from '../../../utils/orderStatus';
 import { estimatePoints, findTierRule } from '../../../utils/points';
 import { FigureRow } from '../FigureRow';
-import { styles } from './styles';
+import { FlaggedOrdersLink, StatusLink, useOpenStatusList } from '../StatusLink';
 
 const COUNTED_STATUSES = ['requested', 'accepted', 'dispatched'];
 
@@ -35,30 +33,9 @@ function ConfirmationPrompt({ order, tier }) {
   );
 }
 
-function StatusLink({ status, tone, title, onPress }) {
-  const { color } = TONES[tone];
-  return (
-    <Card tone={tone} style={styles.statusLink} onPress={() => onPress(status)}>
-      <ListRow
-        leading={<Icon name={ORDER_STATUSES[status].icon} size={28} color={color} />}
-        title={title}
-        titleColor={color}
-        trailing={<Icon name="chevron-right" color={color} />}
-      />
-    </Card>
-  );
-}
-
 export function ActiveOrders({ dashboard: { statusCounts, awaitingConfirmation, wallet } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  function openOrders(status) {
-    navigation.navigate('FilteredOrders', {
-      title: t(`dashboard.counts.${status}`),
-      filters: { status: [status] },
-    });
-  }
+  const openStatusList = useOpenStatusList();
 
   return (
     <>
@@ -70,24 +47,17 @@ export function ActiveOrders({ dashboard: { statusCounts, awaitingConfirmation, 
           status="delivered"
           tone="accent"
           title={t('dashboard.allToConfirm', { total: statusCounts.delivered })}
-          onPress={openOrders}
         />
       ) : null}
       <FigureRow
         figures={COUNTED_STATUSES.map((status) => ({
           value: formatNumber(statusCounts[status]),
           label: t(`dashboard.counts.${status}`),
-          onPress: () => openOrders(status),
+          onPress: () => openStatusList(status),
         }))}
       />
-      {statusCounts.flagged > 0 ? (
-        <StatusLink
-          status="flagged"
-          tone="warning"
-          title={t('dashboard.beingChecked', { count: statusCounts.flagged })}
-          onPress={openOrders}
-        />
-      ) : null}
+      <NewRequestButton />
+      <FlaggedOrdersLink count={statusCounts.flagged} />
     </>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   DividedCard,
-  NewRequestButton,
   NoOrdersState,
   SectionHeader,
   TransactionRow,
@@ -58,10 +57,7 @@ function DashboardSections({ dashboard }) {
   return (
     <>
       {dashboard.hasOrders ? (
-        <>
-          <ActiveOrders dashboard={dashboard} />
-          <NewRequestButton />
-        </>
+        <ActiveOrders dashboard={dashboard} />
       ) : (
         <Card>
           <NoOrdersState />

@@ -12,7 +12,9 @@ import { AppText, IconButton, showErrorToast, Touchable } from '../../../compone
 import { COLORS, GRADIENTS } from '../../../theme';
 
 const MAX_PHOTO_COUNT = 3;
-const HEIGHT_FRACTION = 0.5;
+const MIN_HEIGHT = 256;
+// The height that the verdict, the note and the footer need below the viewfinder.
+const FORM_HEIGHT = 384;
 
 function Thumbnails({ photos, onOpenPhoto }) {
   const { t } = useTranslation();
@@ -51,7 +53,7 @@ export function Viewfinder({ photos, onCapture, onOpenPhoto, onClose }) {
   const canCapture = isCameraReady && photos.length < MAX_PHOTO_COUNT;
 
   return (
-    <View style={[styles.viewfinder, { height: height * HEIGHT_FRACTION }]}>
+    <View style={[styles.viewfinder, { height: Math.max(height - FORM_HEIGHT, MIN_HEIGHT) }]}>
       <CameraView
         ref={cameraRef}
         enableTorch={isTorchOn}

@@ -18,6 +18,9 @@ export function StatusCard({ order, detail }) {
             {t('orderDetail.autoComplete', { time: formatDateTime(detail.autoCompleteAt) })}
           </Caption>
         ) : null}
+        {latestEvent?.status === 'cancelled' ? (
+          <Caption>{t(`orderDetail.cancelledBy.${latestEvent.actor}`)}</Caption>
+        ) : null}
       </Card>
       {latestEvent?.reason ? (
         <Notice

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Icon, ListRow } from '../../components';
+import { SPACING, TONES } from '../../theme';
+import { ORDER_STATUSES } from '../../utils/orderStatus';
+
+/** Returns a function that opens the list of the user's orders in one status. */
+export function useOpenStatusList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (status) =>
+    navigation.navigate('FilteredOrders', {
+      title: t(`dashboard.counts.${status}`),
+      filters: { status: [status] },
+    });
+}
+
+export function StatusLink({ status, tone, title }) {
+  const openStatusList = useOpenStatusList();
+  const { color } = TONES[tone];
+  return (
+    <Card tone={tone} style={styles.card} onPress={() => openStatusList(status)}>
+      <ListRow
+        leading={<Icon name={ORDER_STATUSES[status].icon} size={28} color={color} />}
+        title={title}
+        titleColor={color}
+        trailing={<Icon name="chevron-right" color={color} />}
+      />
+    </Card>
+  );
+}
+
+export function FlaggedOrdersLink({ count }) {
+  const { t } = useTranslation();
+  if (count === 0) return null;
+  return (
+    <StatusLink status="flagged" tone="warning" title={t('dashboard.beingChecked', { count })} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.xs },
+});
