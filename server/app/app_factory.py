@@ -6,6 +6,7 @@ from pydantic.alias_generators import to_camel
 
 from app.account_deletion.router import router as account_deletion_router
 from app.auth.router import router as auth_router
+from app.backoffice.app_factory import mount_back_office
 from app.catalog.router import router as catalog_router
 from app.core.database import open_database
 from app.core.error_handlers import register_error_handlers
@@ -81,4 +82,5 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app = create_unconfigured_app()
     app.state.settings = settings
     app.state.gateways = gateways
+    mount_back_office(app, settings)
     return app

@@ -7,12 +7,14 @@ from typing import Annotated
 import typer
 
 from app.app_factory import create_unconfigured_app
+from app.backoffice.commands import cli as operators_cli
 from app.ledger_audit.commands import audit_ledger
 
 OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False)
 cli.command()(audit_ledger)
+cli.add_typer(operators_cli, name="operators")
 
 
 @cli.callback()

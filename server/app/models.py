@@ -3,6 +3,7 @@
 from sqlmodel import SQLModel
 
 import app.auth.models
+import app.backoffice.models
 import app.catalog.models
 import app.deliveries.models
 import app.notifications.models

@@ -10,6 +10,7 @@ import uvicorn
 from app.core.settings import load_settings
 from dev.database import drop_database, prepare_database
 from dev.demo.loader import load_demo_data
+from dev.demo.operator import format_operator_login
 from dev.demo.users import format_logins
 from dev.gateways import DirectoryMediaStore
 from dev.settings import SERVER_DIRECTORY, DevSettings
@@ -31,6 +32,7 @@ def main(
         runner.run(load_demo_data(settings, DirectoryMediaStore(settings.get_media_directory())))
     typer.echo(format_logins())
     typer.echo(f"API: http://localhost:{settings.port}")
+    typer.echo(format_operator_login(settings.port))
     uvicorn.run(
         "dev.app_factory:create_dev_app",
         factory=True,

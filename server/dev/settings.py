@@ -14,6 +14,8 @@ class DevSettings(Settings):
 
     model_config = SettingsConfigDict(env_file=SERVER_DIRECTORY.parent / ".env", extra="ignore")
 
+    requires_https = False
+
     port: int = 8000
     database_url: DatabaseUrl = PostgresDsn(
         "postgresql://postgres:postgres@localhost:5432/sariya_saathi_dev"

@@ -1,5 +1,5 @@
 import re
-from typing import Annotated, Literal, Self, TypeVar
+from typing import Annotated, ClassVar, Literal, Self, TypeVar
 
 from pydantic import (
     AfterValidator,
@@ -61,6 +61,9 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     """What the API needs, whichever gateways it is given."""
+
+    # Marks the back office's cookie as Secure. A class variable, so no environment can clear it.
+    requires_https: ClassVar[bool] = True
 
     secret_key: Annotated[SecretStr, AfterValidator(validate_secret_strength)]
     # {phone} is the E.164 number and {national_number} its last ten digits.

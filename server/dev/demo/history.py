@@ -153,6 +153,7 @@ DEMO_REDEMPTIONS = [
     DemoRedemption(19, ANJALI, Kind.RECHARGE, 1_200),
     DemoRedemption(14, GUPTA, Kind.VOUCHER, 4_000),
     DemoRedemption(5, RAMESH, Kind.BANK_TRANSFER, 800, RedemptionStatus.FAILED),
+    DemoRedemption(3, BHARAT, Kind.VOUCHER, 1_200, RedemptionStatus.PROCESSING, is_unresolved=True),
     # Above the review threshold, so it stays pending until an operator releases it.
     DemoRedemption(2, ANJALI, Kind.BANK_TRANSFER, 6_000, RedemptionStatus.PENDING),
     DemoRedemption(0.12, RAMESH, Kind.RECHARGE, 400, RedemptionStatus.PROCESSING),

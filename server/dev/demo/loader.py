@@ -9,6 +9,8 @@ from sqlmodel import select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 import app.models  # noqa: F401
+from app.backoffice.models import OperatorAction
+from app.core.clock import get_current_time
 from app.core.database import open_database
 from app.core.settings import Settings
 from app.gateways.media import MediaStore
@@ -16,15 +18,16 @@ from app.gateways.payout import PayoutOutcome
 from app.notifications.models import Notification
 from app.notifications.service import mark_notifications_read
 from app.points.service import open_wallet
-from app.redemptions.jobs import attempt_payout
+from app.redemptions.jobs import RETRY_PERIOD, attempt_payout
 from app.redemptions.models import SETTLED_STATUSES, RedemptionKind, RedemptionStatus
 from app.redemptions.schemas import RedemptionCreate
 from app.redemptions.service import create_redemption
-from app.redemptions.settlement import lock_redemption, start_processing
+from app.redemptions.settlement import claim_redemption, lock_redemption
 from app.users.models import User
 from app.users.schemas import UserCreate
 from app.users.service import create_user, set_user_verified
 from dev.demo.history import DEMO_ORDERS, DEMO_REDEMPTIONS
+from dev.demo.operator import create_demo_operator, record_action
 from dev.demo.order_replay import OrderReplay
 from dev.demo.scenario import DemoRedemption
 from dev.demo.steps import DemoContext, Step, calculate_start_time
@@ -44,7 +47,10 @@ async def register_users(context: DemoContext, session: AsyncSession) -> None:
         )
         profile = await create_user(session, context.settings, f"+91{user.phone}", request)
         await open_wallet(session, profile.id)
-        await set_user_verified(session, profile.id, is_verified=user.is_verified)
+        if user.is_verified:
+            await set_user_verified(session, profile.id, is_verified=True)
+            reason = "Authorised dealer. GST certificate checked."
+            await record_action(session, OperatorAction.VERIFY_ACCOUNT, profile.id, reason)
         context.profiles[user] = profile.model_copy(update={"is_verified": user.is_verified})
 
 
@@ -69,8 +75,14 @@ async def redeem_points(context: DemoContext, demo: DemoRedemption, session: Asy
     redemption = await lock_redemption(session, created.id)
     if demo.status in SETTLED_STATUSES:
         await attempt_payout(FakePayoutGateway(PayoutOutcome(demo.status)), session, redemption)
+    elif demo.is_unresolved:
+        payout = FakePayoutGateway(PayoutOutcome.UNKNOWN)
+        await attempt_payout(payout, session, redemption)
+        with time_machine.travel((get_current_time() + RETRY_PERIOD).timestamp()):
+            await attempt_payout(payout, session, redemption)
     elif demo.status is RedemptionStatus.PROCESSING:
-        await start_processing(session, redemption)
+        await claim_redemption(session, created.id, has_provider=False)
+        await record_action(session, OperatorAction.CLAIM_REDEMPTION, created.id, "To pay by hand")
 
 
 async def read_notifications(context: DemoContext, session: AsyncSession) -> None:
@@ -80,6 +92,7 @@ async def read_notifications(context: DemoContext, session: AsyncSession) -> Non
 
 def list_steps(context: DemoContext) -> list[Step]:
     steps = [
+        Step(calculate_start_time(days_ago=96), create_demo_operator),
         Step(calculate_start_time(days_ago=95), partial(register_users, context)),
         Step(calculate_start_time(days_ago=0.25), partial(read_notifications, context)),
     ]

@@ -10,6 +10,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.backoffice.models import OperatorAction
 from app.catalog.service import list_products
 from app.core.clock import get_current_date, get_current_time
 from app.core.schemas import GeoPoint
@@ -20,6 +21,7 @@ from app.orders.creation import create_order
 from app.orders.models import OrderAction, OrderStatus
 from app.orders.schemas import OrderCreate, OrderLineCreate
 from app.orders.service import apply_operator_action, apply_party_action
+from dev.demo.operator import record_action
 from dev.demo.scenario import DemoOrder, DemoPod
 from dev.demo.steps import DemoContext, Step, calculate_start_time
 from dev.demo.users import DemoUser
@@ -106,6 +108,7 @@ class OrderReplay:
     async def flag_missing_pod(self, session: AsyncSession) -> None:
         reason = self.order.reason or "No delivery proof"
         await apply_operator_action(session, self.order_id, OrderAction.FLAG_MISSING_POD, reason)
+        await record_action(session, OperatorAction.FLAG_ORDER, self.order_id, reason)
 
     async def submit_pod(self, pod: DemoPod, session: AsyncSession) -> None:
         dealer, site = self.context.profiles[self.order.dealer], self.order.site

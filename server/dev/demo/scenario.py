@@ -52,3 +52,5 @@ class DemoRedemption:
     kind: RedemptionKind
     points: int
     status: RedemptionStatus = RedemptionStatus.PAID
+    # For a processing one: the provider never answered. Otherwise an operator claimed it.
+    is_unresolved: bool = False
