@@ -59,7 +59,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js', 'dev/start.js', 'e2e/**'],
+    files: ['**/*.config.js', '.ci/**', 'dev/start.js', 'e2e/**'],
     languageOptions: { globals: globals.node },
   },
   {
