@@ -16,7 +16,7 @@ let stopSending;
 beforeEach(() => {
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
-  api.onPost('/orders').reply(201, createOrder());
+  api.onPost('/orders').reply(200, createOrder());
   api.onPost('/pods/order-1').reply(200, createDispatchedOrder({ status: 'delivered' }));
   servePhotoUploads();
 });

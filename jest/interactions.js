@@ -9,12 +9,12 @@ import {
 import { ROW_HEIGHT } from './mocks/listLayout';
 
 // A response renders a screen that sends the next request. A launch is the longest such chain.
-const RENDER_PASS_COUNT = 10;
+const RENDER_PASS_COUNT = 15;
 
 /** Delivers pending responses, storage reads and zero-delay timers, and renders their results. */
 export async function flushUpdates() {
   for (let passIndex = 0; passIndex < RENDER_PASS_COUNT; passIndex += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(1));
+    await act(async () => jest.advanceTimersByTime(1));
   }
 }
 

@@ -17,6 +17,23 @@ jest.mock('expo-camera', () => require('./mocks/expoCamera'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-image-manipulator', () => require('./mocks/expoImageManipulator'));
 
+// These three only draw or animate, and loading them takes a third of a run with an empty cache.
+jest.mock('react-native-gesture-handler', () => ({
+  GestureHandlerRootView: 'GestureHandlerRootView',
+}));
+jest.mock('react-native-reanimated', () => ({
+  View: 'AnimatedView',
+  BounceIn: { delay: () => null },
+}));
+jest.mock('react-native-svg', () => ({
+  __esModule: true,
+  default: 'Svg',
+  Circle: 'Circle',
+  Line: 'Line',
+  Path: 'Path',
+  Rect: 'Rect',
+}));
+
 // FlashList's own jestSetup refers to an export that version 2.0.2 does not have.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { Sheet } from '../components';
+import { Sheet } from '../components/feedback/Sheet';
 import { COLORS } from '../theme';
 import { formatIsoDate, parseIsoDate } from '../utils/dates';
 

@@ -23,7 +23,7 @@ describe('after a 401', () => {
   beforeEach(async () => {
     api.onPost('/orders').reply(401, createError('unauthorized'));
     await addDraft(queue, createRequestDraft());
-    api.onPost('/orders').reply(201, createOrder());
+    api.onPost('/orders').reply(200, createOrder());
     api.resetHistory();
   });
 
@@ -74,7 +74,7 @@ describe('sign-out', () => {
     await addDraft(queue, createRequestDraft());
 
     stopQueue();
-    sendReply(201, createOrder());
+    sendReply(200, createOrder());
     await jest.runAllTimersAsync();
 
     expect(onSent).not.toHaveBeenCalled();

@@ -19,7 +19,7 @@ async function exhaustAttempts() {
   api.onPost('/orders').networkError();
   await addDraft(queue, createRequestDraft());
   await jest.runAllTimersAsync();
-  api.onPost('/orders').reply(201, createOrder());
+  api.onPost('/orders').reply(200, createOrder());
 }
 
 beforeEach(async () => {
@@ -194,7 +194,7 @@ describe('a refusal', () => {
   beforeEach(async () => {
     api.onPost('/orders').reply(422, createFieldError('dealerId', 'dealer_unavailable'));
     await addDraft(queue, createRequestDraft());
-    api.onPost('/orders').reply(201, createOrder());
+    api.onPost('/orders').reply(200, createOrder());
   });
 
   test('is not retried, even after a reconnect', async () => {

@@ -81,7 +81,7 @@ const VERSION_1_REFUSAL = {
 
 describe('a request draft of format version 1', () => {
   async function launchWithDraft(changes) {
-    api.onPost('/orders').reply(201, createOrder());
+    api.onPost('/orders').reply(200, createOrder());
     await AsyncStorage.setItem(
       'drafts/mistri-1/5f0c1c0e-7a55-4b6b-9d3e-2f1f4c8a9b10',
       JSON.stringify({ ...VERSION_1_REQUEST_DRAFT, ...changes }),

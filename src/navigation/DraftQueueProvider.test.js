@@ -21,7 +21,7 @@ import { advanceSeconds, pressButton, pressTab, selectOption } from '../../jest/
 import { goOffline, goOnline, leaveAppFor } from '../../jest/phone';
 
 function acceptOrders() {
-  api.onPost('/orders').reply(201, createOrder());
+  api.onPost('/orders').reply(200, createOrder());
 }
 
 function acceptPods() {

@@ -143,7 +143,7 @@ describe('Role Setup', () => {
   beforeEach(async () => {
     await launchSignedOut();
     api.onGet('/me').reply(403, createError('profile_required'));
-    api.onPost('/me').reply(201, MISTRI);
+    api.onPost('/me').reply(200, MISTRI);
     serveDashboard({ hasOrders: false });
     await signInWithCode();
   });

@@ -20,7 +20,7 @@ const EXPECTED_REQUEST = {
 
 beforeEach(() => {
   const createdOrder = createOrder({ id: 'order-2', orderNumber: 1002 });
-  api.onPost('/orders').reply(201, createdOrder);
+  api.onPost('/orders').reply(200, createdOrder);
   api.onGet('/orders/order-2').reply(200, createdOrder);
 });
 

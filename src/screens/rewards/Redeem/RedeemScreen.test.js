@@ -62,7 +62,7 @@ describe('before the form', () => {
 
 describe('with a balance of 1,000', () => {
   beforeEach(async () => {
-    api.onPost('/redemptions').reply(201, createRedemption());
+    api.onPost('/redemptions').reply(200, createRedemption());
     api.onGet('/redemptions/redemption-1').reply(200, createRedemption());
     await openRewards(1000);
     await pressButton('Redeem');
