@@ -11,7 +11,7 @@ from app.deliveries.models import ProofOfDelivery, UnattachedPhoto
 from app.deliveries.photos import sanitize_photo
 from app.deliveries.schemas import PodCreate
 from app.deliveries.verification import verify_location
-from app.gateways.media import MediaStore
+from app.gateways.media import MediaStore, MediaStoreUnavailableError
 from app.orders.models import Actor, FlagReason, Order, OrderAction
 from app.orders.service import (
     apply_transition,
@@ -38,6 +38,21 @@ async def check_upload_limit(session: AsyncSession, order_id: UUID, new_count: i
         )
 
 
+async def save_photo(
+    session: AsyncSession, media: MediaStore, photo: UnattachedPhoto, content: bytes
+) -> None:
+    # The row is committed first, so that a crash leaves no object unknown to the cleanup job.
+    session.add(photo)
+    await session.commit()
+    try:
+        await media.save_object(photo.key, content)
+    except MediaStoreUnavailableError:
+        # Retries during an outage must not count toward MAX_UNATTACHED_PHOTO_COUNT.
+        await session.delete(photo)
+        await session.commit()
+        raise
+
+
 async def store_photos(
     session: AsyncSession,
     media: MediaStore,
@@ -56,10 +71,7 @@ async def store_photos(
         for index, file in enumerate(files)
     }
     for key, content in photos.items():
-        await media.save_object(key, content)
-        session.add(UnattachedPhoto(key=key, order_id=order_id))
-        # If the next save fails, the cleanup job still finds this object.
-        await session.commit()
+        await save_photo(session, media, UnattachedPhoto(key=key, order_id=order_id), content)
     return list(photos)
 
 

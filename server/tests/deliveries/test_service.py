@@ -1,5 +1,5 @@
 import asyncio
-from unittest.mock import AsyncMock
+from unittest.mock import AsyncMock, patch
 from uuid import UUID
 
 import pytest
@@ -157,3 +157,11 @@ async def test_unavailable_media_store_is_a_503(dealer, order, gateways):
     response = await post_photos(dealer, order, create_image())
 
     assert get_error(response) == (503, "service_unavailable")
+
+
+async def test_failed_upload_does_not_count_toward_the_limit(dealer, order, gateways, monkeypatch):
+    monkeypatch.setattr("app.deliveries.service.MAX_UNATTACHED_PHOTO_COUNT", 1)
+    with patch.object(gateways.media, "save_object", side_effect=MediaStoreUnavailableError):
+        await post_photos(dealer, order, create_image())
+
+    assert (await post_photos(dealer, order, create_image())).status_code == 200
