@@ -71,6 +71,7 @@ async def erase_deleted_accounts(context: JobContext) -> None:
         User,
         col(User.deleted_at).is_not(None),
         col(User.erased_at).is_(None),
-        order_by=User.deleted_at,
+        # Newest first, or accounts that wait for an open order could fill every run.
+        order_by=col(User.deleted_at).desc(),
         process_row=erase_user_data,
     )

@@ -8,7 +8,7 @@ from app.deliveries.jobs import delete_unattached_photos
 from app.orders.jobs import complete_due_orders
 from app.redemptions.jobs import pay_due_redemptions
 from app.redemptions.models import Redemption
-from tests.support.orders import get_order, post_action
+from tests.support.orders import create_order_in_status, get_order, post_action
 from tests.support.points import BANK_DETAILS, add_balance, create_redemption
 
 
@@ -96,3 +96,17 @@ async def test_redemption_that_settles_later_is_erased(
     await erase_deleted_accounts(job_context)
 
     assert await call_service(get_stored_details, unsettled_redemption) == {}
+
+
+async def test_waiting_account_does_not_block_a_later_one(
+    create_order, mistri, architect, dealer, job_context, clock, monkeypatch
+):
+    monkeypatch.setattr("app.core.jobs.MAX_ROWS_PER_RUN", 1)
+    await create_order("dispatched")
+    closed_order = await create_order_in_status(architect, dealer, "cancelled")
+    await delete_and_erase(mistri, job_context)
+    clock.shift(timedelta(minutes=1))
+
+    await delete_and_erase(architect, job_context)
+
+    assert (await get_order(dealer, closed_order))["address"] is None
