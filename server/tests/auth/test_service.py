@@ -203,6 +203,27 @@ async def test_address_limit_ignores_other_addresses(app, code, settings, monkey
         assert (await post_code_request(other_client, "9000000009")).status_code == 200
 
 
+@pytest.mark.parametrize(
+    ("first_host", "second_host", "expected_status"),
+    [
+        ("2001:db8:0:1::1", "2001:db8:0:1::2", 429),
+        ("2001:db8:0:1::1", "2001:db8:0:2::1", 200),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 200),
+    ],
+)
+async def test_address_limit_covers_an_ipv6_network(
+    app, settings, monkeypatch, first_host, second_host, expected_status
+):
+    monkeypatch.setattr(settings, "hourly_code_limit_per_address", 1)
+    async with ApiClient(app, client=(first_host, 1234)) as first_client:
+        await post_code_request(first_client)
+
+    async with ApiClient(app, client=(second_host, 1234)) as second_client:
+        response = await post_code_request(second_client, "9000000009")
+
+    assert response.status_code == expected_status
+
+
 @pytest.fixture
 async def failed_code_response(client, gateways):
     with patch.object(gateways.mail, "send_message", AsyncMock(side_effect=MailDeliveryError)):
