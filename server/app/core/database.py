@@ -15,6 +15,8 @@ from app.core.settings import DatabaseSettings
 POOL_SIZE = 16
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# Without it, a statement sent to a host that has vanished waits for minutes of retransmissions.
+TCP_USER_TIMEOUT_MS = 10_000
 
 SessionFactory = async_sessionmaker[AsyncSession]
 ColumnSelect = Select[*tuple[Any, ...]]
@@ -39,7 +41,10 @@ async def open_database(settings: DatabaseSettings) -> AsyncIterator[SessionFact
         pool_pre_ping=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
+        },
     )
     event.listen(engine.sync_engine, "handle_error", remove_error_detail)
     try:
