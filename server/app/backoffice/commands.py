@@ -1,12 +1,10 @@
-import asyncio
 from collections.abc import Awaitable, Callable
 from typing import Annotated, TypeVar
 
 import typer
 
 from app.backoffice import operators
-from app.core.database import open_database
-from app.core.settings import DatabaseSettings, load_settings
+from app.core.commands import run_in_transaction
 
 ResultT = TypeVar("ResultT")
 
@@ -15,15 +13,8 @@ cli = typer.Typer(no_args_is_help=True, help="Manage the back office's accounts.
 
 def call_service(function: Callable[..., Awaitable[ResultT]], *args: str) -> ResultT:
     """Run `function(session, *args)` in a transaction, or exit with the cause of its refusal."""
-
-    async def call_in_transaction() -> ResultT:
-        settings = load_settings(DatabaseSettings)
-        async with open_database(settings) as session_factory, session_factory.begin() as session:
-            return await function(session, *args)
-
     try:
-        with asyncio.Runner(loop_factory=asyncio.SelectorEventLoop) as runner:
-            return runner.run(call_in_transaction())
+        return run_in_transaction(function, *args)
     except operators.OperatorAccountError as error:
         raise SystemExit(f"Error: {error}") from None
 

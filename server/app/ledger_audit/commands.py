@@ -1,16 +1,7 @@
-import asyncio
-
 import typer
 
-from app.core.database import open_database
-from app.core.error_handlers import DATABASE_UNAVAILABLE_ERRORS
-from app.core.settings import DatabaseSettings, load_settings
+from app.core.commands import run_in_transaction
 from app.ledger_audit.service import Finding, list_findings
-
-
-async def load_findings(settings: DatabaseSettings) -> list[Finding]:
-    async with open_database(settings) as session_factory, session_factory() as session:
-        return await list_findings(session)
 
 
 def format_finding(finding: Finding) -> str:
@@ -22,11 +13,7 @@ def format_finding(finding: Finding) -> str:
 
 def audit_ledger() -> None:
     """Check wallets, awards and redemptions against the ledger. Exit with 1 on any finding."""
-    try:
-        findings = asyncio.run(load_findings(load_settings(DatabaseSettings)))
-    except DATABASE_UNAVAILABLE_ERRORS as error:
-        cause = str(error).splitlines()[0]
-        raise SystemExit(f"Cannot read PostgreSQL at DATABASE_URL: {cause}") from None
+    findings = run_in_transaction(list_findings)
     if findings:
         typer.echo("\n".join(map(format_finding, findings)))
         raise typer.Exit(code=1)
