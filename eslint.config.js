@@ -22,7 +22,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['build/', 'dev/dist/', 'server/', '**/.expo/', 'src/services/schema.d.ts']),
+  globalIgnores(['build/', 'dev/dist/', '**/.expo/', 'src/services/schema.d.ts']),
   expoConfig,
   {
     rules: {
@@ -59,7 +59,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js', '.ci/**', 'dev/start.js', 'e2e/**'],
+    files: ['**/*.config.js', '.ci/**', 'dev/start.js', 'e2e/**', 'server/benchmarks/**'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -34,6 +34,10 @@ class Page(ResponseModel, Generic[ItemT]):
     next_cursor: str | None
 
 
+def encode_cursor(sort_key: object) -> str:
+    return urlsafe_b64encode(ANY_SORT_KEY.dump_json(sort_key)).decode()
+
+
 def decode_cursor(cursor: str, sort_key_type: TypeAdapter[SortKeyT]) -> SortKeyT:
     try:
         return sort_key_type.validate_json(urlsafe_b64decode(cursor))
@@ -49,8 +53,7 @@ def split_page(
     """Split the result of a query for `limit` + 1 rows into a page and the next cursor."""
     if len(rows) <= limit:
         return rows, None
-    sort_key = get_sort_key(rows[limit - 1])
-    return rows[:limit], urlsafe_b64encode(ANY_SORT_KEY.dump_json(sort_key)).decode()
+    return rows[:limit], encode_cursor(get_sort_key(rows[limit - 1]))
 
 
 def paginate_newest_first(statement: ColumnSelect, sequence_column: Any) -> ColumnSelect:
