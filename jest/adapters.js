@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native';
 
+import { fakePushGateway } from '../dev/fakePushGateway';
 import { photoFiles } from '../src/adapters/photoFiles';
 
 function createSecureStore() {
@@ -25,18 +26,6 @@ function createLocation() {
   };
 }
 
-function createPushGateway() {
-  const listeners = new Set();
-  return {
-    listeners,
-    register: jest.fn(async () => 'push-token'),
-    onMessage(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-}
-
 /** The adapters of the current test. `photoFiles` is the real one, on an in-memory file system. */
 export const adapters = {
   photoFiles,
@@ -52,7 +41,7 @@ beforeEach(() => {
       showPrompt: jest.fn(async () => 'success'),
     },
     location: createLocation(),
-    pushGateway: createPushGateway(),
+    pushGateway: { ...fakePushGateway, register: jest.fn(fakePushGateway.register) },
     secureStore: createSecureStore(),
     systemSettings: { openAppSettings: jest.fn(), openLocationSettings: jest.fn() },
   });

@@ -1,6 +1,6 @@
 // API records with the shapes of server/openapi.json.
 
-export const SITE_PIN = { lat: 26.4499, lng: 80.3319 };
+const SITE_PIN = { lat: 26.4499, lng: 80.3319 };
 
 const METRES_PER_DEGREE_OF_LATITUDE = 111_195.08;
 

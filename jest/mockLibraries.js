@@ -17,7 +17,7 @@ jest.mock('expo-camera', () => require('./mocks/expoCamera'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-image-manipulator', () => require('./mocks/expoImageManipulator'));
 
-// These three only draw or animate, and loading them takes a third of a run with an empty cache.
+// These three only draw or animate, and their 500 modules are slow to transform and load.
 jest.mock('react-native-gesture-handler', () => ({
   GestureHandlerRootView: 'GestureHandlerRootView',
 }));

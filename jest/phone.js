@@ -72,7 +72,5 @@ export function emitFix(options) {
 }
 
 export function emitPushMessage(message) {
-  return performAction(() =>
-    adapters.pushGateway.listeners.forEach((listener) => listener(message)),
-  );
+  return performAction(() => adapters.pushGateway.fireMessage(message));
 }

@@ -30,7 +30,7 @@ function comparePriority(first, second) {
 }
 
 /** Serialises the queries that offline work requires, then the newest others that fit. */
-export function serializeCache(persistedClient) {
+function serializeCache(persistedClient) {
   const queries = [];
   let characterCount = 0;
   for (const query of persistedClient.clientState.queries.map(compactQuery).sort(comparePriority)) {

@@ -103,7 +103,7 @@ describe('push registration', () => {
     await launchSignedIn();
 
     expect(listRequestBodies('post', '/devices')).toEqual([
-      { pushToken: 'push-token', platform: 'android' },
+      { pushToken: 'fake-push-token', platform: 'android' },
     ]);
   });
 
