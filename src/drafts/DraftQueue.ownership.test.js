@@ -28,6 +28,8 @@ describe('after a 401', () => {
   });
 
   test('another user does not see the draft', async () => {
+    onlineManager.setOnline(false);
+
     const otherQueue = await startQueue('user-b');
 
     expect(otherQueue.getEntries()).toEqual([]);

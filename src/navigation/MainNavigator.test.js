@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { adapters } from '../../jest/adapters';
 import { api, listRequestBodies, listRequests, serveDashboard, serveOrders } from '../../jest/api';
-import { launchApp, launchSignedIn, storeSession } from '../../jest/app';
+import { launchApp, launchSignedIn, restartApp, storeSession } from '../../jest/app';
 import {
+  createDispatchedOrder,
   createError,
   createIncomingOrder,
   createOrder,
@@ -38,6 +39,18 @@ function countOpenSockets() {
 function tapPushMessage(data) {
   return emitPushMessage({ data, wasTapped: true });
 }
+
+test('a dispatched order that was never opened can be captured after an offline cold start', async () => {
+  await launchSignedIn({ user: DEALER, orders: [createDispatchedOrder()] });
+  await goOffline();
+  await restartApp();
+
+  await pressButton('Awaiting proof');
+  await pressButton(/Order 1001/);
+  await pressButton('Capture proof of delivery');
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+});
 
 describe('live updates', () => {
   beforeEach(() => launchSignedIn({ orders: [createOrder()] }));

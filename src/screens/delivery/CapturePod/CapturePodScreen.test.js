@@ -143,6 +143,12 @@ describe('with the camera allowed', () => {
     expect(adapters.location.listeners.size).toBe(0);
   });
 
+  test('a system prompt that makes the app inactive keeps the position watch', async () => {
+    await setAppState('inactive');
+
+    expect(adapters.location.listeners.size).toBe(1);
+  });
+
   test('closing the screen stops the position watch', async () => {
     await pressButton('Close');
 

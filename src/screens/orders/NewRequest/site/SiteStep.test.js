@@ -35,6 +35,14 @@ test('a poor fix gets a warning', async () => {
   expect(screen.getByText('This pin may be 450 m off')).toBeOnTheScreen();
 });
 
+test('a fix that is 40 minutes old does not pin the site', async () => {
+  await pressButton('Yes, pin here');
+
+  await emitFix({ timestamp: Date.now() - 40 * 60_000 });
+
+  expect(screen.getByText('Finding your location')).toBeOnTheScreen();
+});
+
 test('the pin keeps the most accurate fix', async () => {
   await pressButton('Yes, pin here');
 
