@@ -11,9 +11,10 @@ async def test_production_app_serves_no_development_route(production_environment
         assert (await client.get(path)).status_code == 404
 
 
-@pytest.mark.parametrize("module_name", ["app.main", "app.worker"])
-def test_entry_point_refuses_a_weak_secret(production_environment, monkeypatch, module_name):
+def test_weak_secret_is_refused(production_environment, monkeypatch, capsys):
     monkeypatch.setenv("SECRET_KEY", "secret")
 
-    with pytest.raises(SystemExit, match="SECRET_KEY"):
-        runpy.run_module(module_name)
+    with pytest.raises(SystemExit):
+        runpy.run_module("app.main")
+
+    assert "SECRET_KEY" in capsys.readouterr().err

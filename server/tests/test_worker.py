@@ -28,3 +28,10 @@ def test_redis_password_is_decoded(monkeypatch, encoded_password):
     monkeypatch.setenv("REDIS_URL", f"redis://:{encoded_password}@127.0.0.1")
 
     assert runpy.run_module("app.worker")["WorkerSettings"].redis_settings.password == "a/b="
+
+
+def test_weak_secret_is_refused(monkeypatch):
+    monkeypatch.setenv("SECRET_KEY", "secret")
+
+    with pytest.raises(SystemExit, match="SECRET_KEY"):
+        runpy.run_module("app.worker")
