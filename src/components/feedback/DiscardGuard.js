@@ -6,6 +6,7 @@ import { Sheet } from './Sheet';
 import { Button } from '../controls/Button';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+const SAVED_ACTION_TYPES = ['REPLACE', 'POP_TO'];
 
 /**
  * Asks before going back discards unsaved input. With `onStepBack`, going back calls that instead.
@@ -17,8 +18,8 @@ export function DiscardGuard({ hasUnsavedInput, message, onStepBack }) {
   const [pendingAction, setPendingAction] = useState(null);
 
   usePreventRemove(hasUnsavedInput || Boolean(onStepBack), ({ data: { action } }) => {
-    if (!BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
-    else if (onStepBack) onStepBack();
+    if (SAVED_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
+    else if (onStepBack && BACK_ACTION_TYPES.includes(action.type)) onStepBack();
     else setPendingAction(action);
   });
 

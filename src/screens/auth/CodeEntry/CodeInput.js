@@ -14,7 +14,7 @@ class CodeCells extends OtpTextInput {
     const setCellText = this.onTextChange;
     this.onTextChange = (text, cellIndex) => {
       const digits = extractDigits(text);
-      if (digits.length >= CODE_LENGTH) this.setValue(digits, true);
+      if (digits.length >= CODE_LENGTH) this.setValue(digits.slice(0, CODE_LENGTH), true);
       else setCellText(digits.slice(-1), cellIndex);
     };
   }

@@ -124,7 +124,10 @@ export function PodForm({ order, draft }) {
           </ScrollContent>
         </Screen>
       </OverlayHost>
-      <DiscardGuard hasUnsavedInput={photos.length > 0 && !draft} message={t('discard.pod')} />
+      <DiscardGuard
+        hasUnsavedInput={photos.some((photo) => !photo.fileName)}
+        message={t('discard.pod')}
+      />
     </FormikProvider>
   );
 }

@@ -25,6 +25,7 @@ import { useCurrentUser, useProgramRules } from '../../../contexts/AccountContex
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useCreateRedemption, useRedemptionAllowance } from '../../../hooks/useRedemptions';
 import { useWallet } from '../../../hooks/useWallet';
+import { getFieldErrorMessage } from '../../../utils/errorMessages';
 
 export function RedeemScreen({ navigation }) {
   const { t } = useTranslation();
@@ -53,6 +54,14 @@ export function RedeemScreen({ navigation }) {
       onSuccess: ({ id }) => {
         showSuccessToast(t('redeem.created'));
         navigation.replace('RedemptionDetail', { redemptionId: id });
+      },
+      onError: ({ fields }) => {
+        for (const fieldError of fields) {
+          const name = fieldError.field.replace(/^details\./, '').replace(/^points$/, 'amount');
+          if (!(name in form.values)) continue;
+          form.setFieldError(name, getFieldErrorMessage(fieldError));
+          setRedemptionToConfirm(null);
+        }
       },
     });
   }
