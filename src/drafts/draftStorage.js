@@ -7,6 +7,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
  * @property {string} createdAt
  * @property {{code: string, fields: object[]} | null} refusal The server's 4xx answer.
  * @property {object} [request] The OrderCreate body of a request.
+ * @property {string} [dealerName] The business name of a request's dealer.
  * @property {object} [order] The OrderSummary that a POD belongs to.
  * @property {{fileName: string, takenAt: number, fix: object | null, key?: string}[]} [photos]
  *   The photos of a POD. `key` is set once the server has stored the photo.

@@ -12,6 +12,7 @@ const VERSION_1_REQUEST_DRAFT = {
   formatVersion: 1,
   id: '5f0c1c0e-7a55-4b6b-9d3e-2f1f4c8a9b10',
   kind: 'request',
+  dealerName: 'Gupta Steel Traders',
   createdAt: '2027-03-09T11:00:00.000Z',
   refusal: null,
   request: {

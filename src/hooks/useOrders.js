@@ -48,14 +48,14 @@ export function useOrderAction() {
 }
 
 /**
- * The mutation takes an OrderCreate body. It resolves to the order, or to null when the request
+ * The mutation takes `{request, dealerName}`. It resolves to the order, or to null when the request
  * could not be delivered and is now a draft with the same idempotency key.
  */
 export function useSubmitRequest(idempotencyKey) {
   const queryClient = useQueryClient();
   const draftQueue = useDraftQueue();
 
-  async function submitRequest(request) {
+  async function submitRequest({ request, dealerName }) {
     if (onlineManager.isOnline()) {
       try {
         const order = await createOrder(request, idempotencyKey);
@@ -66,7 +66,7 @@ export function useSubmitRequest(idempotencyKey) {
         if (isRefusal(error)) throw error;
       }
     }
-    await draftQueue.addDraft({ id: idempotencyKey, kind: 'request', request });
+    await draftQueue.addDraft({ id: idempotencyKey, kind: 'request', request, dealerName });
     return null;
   }
 

@@ -39,8 +39,11 @@ export function parseAccountNumber(text) {
   return matchIdentifier(text, /^(\d{9,18})$/);
 }
 
+/** Groups the digits of a mobile or toll-free number. */
 export function formatPhone(phone) {
-  return phone.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2');
+  return phone
+    .replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2')
+    .replace(/^1800(\d{3})(\d+)$/, '1800 $1 $2');
 }
 
 export function maskAccountNumber(accountNumber) {

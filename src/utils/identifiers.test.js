@@ -31,6 +31,10 @@ test('a phone number is shown in two groups of five digits', () => {
   expect(formatPhone('+919123456789')).toBe('+91 91234 56789');
 });
 
+test('a toll-free number is shown in three groups', () => {
+  expect(formatPhone('18002345678')).toBe('1800 234 5678');
+});
+
 test('a masked account number shows its last four digits', () => {
   expect(maskAccountNumber('001234564821')).toBe('•••• 4821');
 });

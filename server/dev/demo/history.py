@@ -32,26 +32,26 @@ STUDIO = DemoSite(ANJALI, None, "111A/40 Ashok Nagar, first lane", 26.4726, 80.3
 EIGHT_LINES = [
     (REBAR, "12 mm", 6_000),
     (PREMIUM, "16 mm", 4_500),
-    (WIRES, "20 gauge", 120),
+    (WIRES, "20 SWG", 120),
     (ROUND, "10 mm", 350),
     (SQUARE, "12 mm", 600),
     (ANGLES, "50×50×6", 850),
-    (CHANNELS, "100×50", 1_200),
-    (GIRDERS, "200×100", 3_500),
+    (CHANNELS, "ISMC 100", 1_200),
+    (GIRDERS, "ISMB 200", 3_500),
 ]
 
 COMPLETED_ORDERS = [
     DemoOrder(90, BARRA, [(REBAR, "12 mm", 9_000), (REBAR, "8 mm", 3_500)]),
     DemoOrder(88, GANGA, [(PREMIUM, "25 mm", 18_000), (PREMIUM, "20 mm", 14_000)]),
-    DemoOrder(83, WAREHOUSE, [(GIRDERS, "300×140", 28_000)]),
+    DemoOrder(83, WAREHOUSE, [(GIRDERS, "ISMB 300", 28_000)]),
     DemoOrder(81, YADAV, [(PREMIUM, "16 mm", 12_000)]),
     DemoOrder(76, GANGA, [(PREMIUM, "20 mm", 30_000)]),
     DemoOrder(72, BARRA, [(REBAR, "10 mm", 7_500)], dealer=BHARAT),
-    DemoOrder(68, SCHOOL, [(REBAR, "16 mm", 24_000), (WIRES, "18 gauge", 250)], dealer=BHARAT),
-    DemoOrder(63, YADAV, [(GIRDERS, "200×100", 9_500), (CHANNELS, "100×50", 2_400)]),
+    DemoOrder(68, SCHOOL, [(REBAR, "16 mm", 24_000), (WIRES, "18 SWG", 250)], dealer=BHARAT),
+    DemoOrder(63, YADAV, [(GIRDERS, "ISMB 200", 9_500), (CHANNELS, "ISMC 100", 2_400)]),
     DemoOrder(60, GANGA, [(PREMIUM, "16 mm", 32_000)]),
-    DemoOrder(55, WAREHOUSE, [(CHANNELS, "150×75", 16_000), (ANGLES, "65×65×6", 11_000)]),
-    DemoOrder(51, SHARMA, [(PREMIUM, "16 mm", 11_000), (WIRES, "20 gauge", 150)]),
+    DemoOrder(55, WAREHOUSE, [(CHANNELS, "ISMC 150", 16_000), (ANGLES, "65×65×6", 11_000)]),
+    DemoOrder(51, SHARMA, [(PREMIUM, "16 mm", 11_000), (WIRES, "20 SWG", 150)]),
     DemoOrder(47, KAPOOR, [(PREMIUM, "12 mm", 22_000)]),
     DemoOrder(42, YADAV, [(REBAR, "12 mm", 10_000)], dealer=VISHWAKARMA),
     DemoOrder(39, GANGA, [(PREMIUM, "20 mm", 20_000), (REBAR, "8 mm", 9_000)]),
@@ -60,17 +60,17 @@ COMPLETED_ORDERS = [
     DemoOrder(26, SCHOOL, [(PREMIUM, "16 mm", 26_000)]),
     DemoOrder(21, YADAV, [(REBAR, "16 mm", 14_000)]),
     DemoOrder(17, GANGA, [(PREMIUM, "16 mm", 28_000)]),
-    DemoOrder(13, SHARMA, [(REBAR, "10 mm", 6_500), (WIRES, "20 gauge", 100)]),
+    DemoOrder(13, SHARMA, [(REBAR, "10 mm", 6_500), (WIRES, "20 SWG", 100)]),
     DemoOrder(10, KAPOOR, [(REBAR, "12 mm", 12_000)]),
     DemoOrder(7, BARRA, [(SQUARE, "12 mm", 600)], dealer=BHARAT),
-    DemoOrder(5, WAREHOUSE, [(GIRDERS, "250×125", 14_500)]),
-    DemoOrder(3, SHARMA, [(GIRDERS, "150×75", 3_500)], pod=DemoPod(photo_count=2)),
+    DemoOrder(5, WAREHOUSE, [(GIRDERS, "ISMB 250", 14_500)]),
+    DemoOrder(3, SHARMA, [(GIRDERS, "ISMB 150", 3_500)], pod=DemoPod(photo_count=2)),
 ]
 
 UNFULFILLED_ORDERS = [
     DemoOrder(24, KAPOOR, [(ROUND, "16 mm", 900)], Status.CANCELLED, reason="The drawing changed"),
-    DemoOrder(15, BARRA, [(WIRES, "18 gauge", 80)], Status.CANCELLED),
-    DemoOrder(8, STUDIO, [(CHANNELS, "75×40", 400)], Status.DECLINED, reason="Out of stock"),
+    DemoOrder(15, BARRA, [(WIRES, "18 SWG", 80)], Status.CANCELLED),
+    DemoOrder(8, STUDIO, [(CHANNELS, "ISMC 75", 400)], Status.DECLINED, reason="Out of stock"),
     DemoOrder(
         4,
         YADAV,
@@ -114,7 +114,7 @@ FLAGGED_ORDERS = [
 ]
 
 OPEN_ORDERS = [
-    DemoOrder(11, GANGA, [(WIRES, "18 gauge", 400)], Status.DISPATCHED, dealer=BHARAT),
+    DemoOrder(11, GANGA, [(WIRES, "18 SWG", 400)], Status.DISPATCHED, dealer=BHARAT),
     DemoOrder(3, SCHOOL, [(REBAR, "16 mm", 7_500)], Status.ACCEPTED, lead_days=2),
     DemoOrder(1.3, GANGA, EIGHT_LINES, Status.DELIVERED, pod=DemoPod(65, 9, photo_count=3)),
     DemoOrder(
@@ -123,17 +123,17 @@ OPEN_ORDERS = [
     DemoOrder(
         0.9,
         YADAV,
-        [(PREMIUM, "16 mm", 3_000), (REBAR, "8 mm", 800), (WIRES, "20 gauge", 50)],
+        [(PREMIUM, "16 mm", 3_000), (REBAR, "8 mm", 800), (WIRES, "20 SWG", 50)],
         Status.ACCEPTED,
         dealer=BHARAT,
         lead_days=2,
     ),
-    DemoOrder(0.8, CLINIC, [(CHANNELS, "100×50", 1_800)], Status.ACCEPTED, lead_days=3),
+    DemoOrder(0.8, CLINIC, [(CHANNELS, "ISMC 100", 1_800)], Status.ACCEPTED, lead_days=3),
     DemoOrder(0.2, SHARMA, [(REBAR, "10 mm", 1_500)], Status.DISPATCHED, lead_days=0),
     DemoOrder(0.15, GANGA, [(PREMIUM, "20 mm", 12_000)], Status.DISPATCHED, lead_days=0),
     DemoOrder(0.1, STUDIO, [(SQUARE, "10 mm", 250)], Status.REQUESTED, dealer=VISHWAKARMA),
     DemoOrder(0.08, BARRA, [(SQUARE, "12 mm", 600)], Status.REQUESTED, lead_days=6),
-    DemoOrder(0.05, KAPOOR, [(GIRDERS, "200×100", 3_500)], Status.REQUESTED, lead_days=3),
+    DemoOrder(0.05, KAPOOR, [(GIRDERS, "ISMB 200", 3_500)], Status.REQUESTED, lead_days=3),
     DemoOrder(
         0.01,
         SHARMA,

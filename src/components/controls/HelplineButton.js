@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { useProgramRules } from '../../contexts/AccountContext';
+import { formatPhone } from '../../utils/identifiers';
 import { startPhoneCall } from '../feedback/phoneCall';
 
 export function HelplineButton({ variant = 'outline' }) {
@@ -11,7 +12,7 @@ export function HelplineButton({ variant = 'outline' }) {
     <Button
       variant={variant}
       icon="phone"
-      label={t('common.callHelpline', { phone: helplinePhone })}
+      label={t('common.callHelpline', { phone: formatPhone(helplinePhone) })}
       onPress={() => startPhoneCall(helplinePhone)}
     />
   );

@@ -6,7 +6,7 @@ import { formatPhone } from '../../utils/identifiers';
 
 /** Opens the dialler. A device without one shows the number instead. */
 export function startPhoneCall(phone) {
-  return Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`).catch(() =>
+  return Linking.openURL(`tel:${phone}`).catch(() =>
     showErrorToast(t('common.callFailed', { phone: formatPhone(phone) })),
   );
 }

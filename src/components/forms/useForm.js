@@ -3,6 +3,17 @@ import { useState } from 'react';
 
 import { getErrorMessage, getFieldErrorMessage } from '../../utils/errorMessages';
 
+/** @returns {boolean} False when the ApiError names none of the form's fields. */
+export function showFieldErrors(form, { fields = [] }, mapServerField) {
+  const fieldErrors = fields.filter(
+    ({ field }) => mapServerField(field).split('.')[0] in form.values,
+  );
+  for (const fieldError of fieldErrors) {
+    form.setFieldError(mapServerField(fieldError.field), getFieldErrorMessage(fieldError));
+  }
+  return fieldErrors.length > 0;
+}
+
 /**
  * Formik with the app's conventions:
  * - Errors appear after a failed submit, and then follow the typing.
@@ -21,18 +32,12 @@ export function useForm({
 }) {
   const [hasErrors, setHasErrors] = useState(false);
 
-  async function submitValues(values, { setFieldError, setStatus }) {
-    setStatus(undefined);
+  async function submitValues(values) {
+    form.setStatus(undefined);
     try {
       await onSubmit(values);
     } catch (error) {
-      const fieldErrors = (error.fields ?? []).filter(
-        ({ field }) => mapServerField(field).split('.')[0] in values,
-      );
-      for (const fieldError of fieldErrors) {
-        setFieldError(mapServerField(fieldError.field), getFieldErrorMessage(fieldError));
-      }
-      if (fieldErrors.length === 0) setStatus(getErrorMessage(error));
+      if (!showFieldErrors(form, error, mapServerField)) form.setStatus(getErrorMessage(error));
     }
   }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { styles } from './styles';
+import { MAX_PHOTO_COUNT } from './usePodCapture';
 import { Caption, LocationRemedyButton, Notice, VerdictCard } from '../../../components';
 import { COLORS } from '../../../theme';
 
@@ -27,7 +28,15 @@ export function LocationVerdict({ sitePin, capture }) {
         ) : null}
       </VerdictCard>
       {wouldNewPhotoVerify ? (
-        <Notice icon="camera-marker" tone="success" message={t('capturePod.newPhotoVerifies')} />
+        <Notice
+          icon="camera-marker"
+          tone="success"
+          message={
+            photos.length < MAX_PHOTO_COUNT
+              ? t('capturePod.newPhotoVerifies')
+              : t('capturePod.retakeVerifies')
+          }
+        />
       ) : (
         <>
           <Caption>

@@ -101,6 +101,16 @@ describe('with precise location', () => {
     expect(screen.getByText(/Take a photo here to verify/)).toBeOnTheScreen();
   });
 
+  test('arriving at the site after three distant photos asks to replace one', async () => {
+    await takePhotoAt({ distanceM: 800 });
+    await takePhotoAt({ distanceM: 800 });
+    await takePhotoAt({ distanceM: 800 });
+
+    await emitFix();
+
+    expect(screen.getByText(/Tap a photo to remove it/)).toBeOnTheScreen();
+  });
+
   test('a new photo at the site verifies the delivery', async () => {
     await takePhotoAt({ distanceM: 800 });
 

@@ -8,10 +8,10 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 
 import { downsizePhoto } from './downsizePhoto';
 import { styles } from './styles';
+import { MAX_PHOTO_COUNT } from './usePodCapture';
 import { AppText, IconButton, showErrorToast, Touchable } from '../../../components';
 import { COLORS, GRADIENTS } from '../../../theme';
 
-const MAX_PHOTO_COUNT = 3;
 const MIN_HEIGHT = 256;
 // The height that the verdict, the note and the footer need below the viewfinder.
 const FORM_HEIGHT = 384;

@@ -4,6 +4,7 @@ import { useProgramRules } from '../../../contexts/AccountContext';
 import { useLocationWatch } from '../../../hooks/useLocationWatch';
 import { isAccurate, verifyLocation } from '../../../utils/verification';
 
+export const MAX_PHOTO_COUNT = 3;
 const FIX_REPLACEMENT_WINDOW_MS = 60_000;
 
 /** Replaces the latest photo's missing or inaccurate fix by an accurate one of the next minute. */

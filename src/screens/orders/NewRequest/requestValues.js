@@ -43,12 +43,14 @@ export function copyOrderValues(order) {
   };
 }
 
-export function copyDraftValues({ request }) {
+export function copyDraftValues({ request, dealerName, refusal }) {
+  const isDealerRefused = refusal.fields.some(({ field }) => field === 'dealerId');
   const isDateInPast = countDaysUntil(request.preferredDate) < 0;
   return {
     ...copySiteValues(request),
     lines: request.lines.map(convertToFormLine),
     preferredDate: isDateInPast ? getIsoDateFromToday(0) : request.preferredDate,
+    dealer: isDealerRefused ? null : { id: request.dealerId, businessName: dealerName },
     note: request.note ?? '',
   };
 }

@@ -41,8 +41,12 @@ export function useRequestForm({ draft, previousOrder, projectName }, onSubmitte
   });
 
   async function submitStep(values) {
-    if (stepIndex < LAST_STEP_INDEX) setStepIndex(stepIndex + 1);
-    else onSubmitted(await submitRequest.mutateAsync(buildRequest(values)));
+    if (stepIndex < LAST_STEP_INDEX) {
+      setStepIndex(stepIndex + 1);
+      return;
+    }
+    const dealerName = values.dealer.businessName;
+    onSubmitted(await submitRequest.mutateAsync({ request: buildRequest(values), dealerName }));
   }
 
   const reachedFields = STEPS.slice(0, stepIndex + 1).flatMap(({ fields }) => fields);

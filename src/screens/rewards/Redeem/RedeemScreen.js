@@ -8,7 +8,12 @@ import { AmountField } from './AmountField';
 import { ConfirmRedemptionSheet } from './ConfirmRedemptionSheet';
 import { DetailFields } from './DetailFields';
 import { findBlocker, RedeemBlocker } from './RedeemBlocker';
-import { buildRedemption, createInitialValues, createRedemptionSchema } from './redemptionForm';
+import {
+  buildRedemption,
+  createInitialValues,
+  createRedemptionSchema,
+  mapServerField,
+} from './redemptionForm';
 import {
   Caption,
   DiscardGuard,
@@ -17,6 +22,7 @@ import {
   ScreenHeader,
   ScrollContent,
   SegmentedControl,
+  showFieldErrors,
   showSuccessToast,
   SubmitButton,
   useForm,
@@ -25,7 +31,6 @@ import { useCurrentUser, useProgramRules } from '../../../contexts/AccountContex
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useCreateRedemption, useRedemptionAllowance } from '../../../hooks/useRedemptions';
 import { useWallet } from '../../../hooks/useWallet';
-import { getFieldErrorMessage } from '../../../utils/errorMessages';
 
 export function RedeemScreen({ navigation }) {
   const { t } = useTranslation();
@@ -55,13 +60,8 @@ export function RedeemScreen({ navigation }) {
         showSuccessToast(t('redeem.created'));
         navigation.replace('RedemptionDetail', { redemptionId: id });
       },
-      onError: ({ fields }) => {
-        for (const fieldError of fields) {
-          const name = fieldError.field.replace(/^details\./, '').replace(/^points$/, 'amount');
-          if (!(name in form.values)) continue;
-          form.setFieldError(name, getFieldErrorMessage(fieldError));
-          setRedemptionToConfirm(null);
-        }
+      onError: (error) => {
+        if (showFieldErrors(form, error, mapServerField)) setRedemptionToConfirm(null);
       },
     });
   }

@@ -100,3 +100,7 @@ export function buildRedemption(values, rupeesPerPoint) {
     details: detailsByKind[values.kind],
   };
 }
+
+export function mapServerField(field) {
+  return field === 'points' ? 'amount' : field.replace('details.', '');
+}
