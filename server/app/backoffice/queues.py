@@ -24,6 +24,7 @@ from app.core.pagination import (
 from app.deliveries.models import ProofOfDelivery
 from app.orders.models import Order, OrderLine, OrderStatus
 from app.redemptions.models import Redemption, RedemptionStatus
+from app.redemptions.settlement import get_stage
 from app.users.models import USER_DISPLAY_NAME, User
 
 MISSING_POD_DELAY = timedelta(days=7)
@@ -80,6 +81,8 @@ SELECT_REDEMPTION_ROWS = select_columns(
     Redemption.rupees,
     Redemption.status,
     Redemption.requires_review,
+    Redemption.next_attempt_at,
+    Redemption.attempt_count,
     Redemption.created_at,
     User.role,
     User.city,
@@ -155,5 +158,6 @@ async def list_redemption_queue(
         sort_key = decode_cursor(query.cursor, SEQUENCE_SORT_KEY)
         statement = statement.where(sequence_number > sort_key)
     rows = await fetch_rows(session, statement.limit(query.limit + 1))
+    rows = [{**row, "stage": get_stage(Redemption(**row))} for row in rows]
     items, next_cursor = split_page(rows, query.limit, itemgetter("sequence_number"))
     return Page(items=items, next_cursor=next_cursor)

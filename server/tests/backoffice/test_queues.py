@@ -72,4 +72,4 @@ async def test_next_review_opens_the_oldest_delivery(operator, create_order):
 async def test_next_review_of_an_empty_queue_says_so(operator):
     response = await operator.get("/flagged/next")
 
-    assert get_text(response, ".empty-state strong") == "No delivery waits for review"
+    assert get_text(response, ".empty-state strong") == "No more deliveries to review"

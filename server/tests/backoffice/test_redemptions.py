@@ -89,6 +89,10 @@ async def test_unanswered_redemption_is_listed_as_unresolved(operator, unresolve
     assert await get_default_tab(operator) == "Unresolved 1"
 
 
+async def test_overview_names_the_stage(operator, unresolved, held):
+    assert list_texts(await operator.get("/"), ".row .badge") == ["Unresolved", "Held"]
+
+
 async def test_job_pays_a_released_redemption(operator, mistri, held, job_context):
     await operator.submit_form(get_path(held), "review", **RELEASE)
 

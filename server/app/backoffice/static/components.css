@@ -57,6 +57,7 @@ a.row:is(:hover, :active) { background: var(--background); }
 
 .timeline li { position: relative; display: flex; gap: 12px; }
 .timeline li > div { min-width: 0; padding-top: 3px; }
+.timeline a { display: block; font-weight: 500; }
 .timeline li:not(:last-child) { padding-bottom: 12px; }
 .timeline li:not(:last-child)::before { content: ""; position: absolute; inset: 30px auto 2px 13px; border-left: 2px solid var(--border); }
 .marker { display: grid; flex: none; place-items: center; width: 28px; height: 28px; border-radius: 50%; }

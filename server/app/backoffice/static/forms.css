@@ -37,4 +37,5 @@ form:has([value="record_failure"]:checked) .payment-fields { display: none; }
 
 @container (width > 620px) {
   form > .button { align-self: flex-start; min-width: 200px; }
+  .field [inputmode="numeric"] { max-width: 200px; }
 }

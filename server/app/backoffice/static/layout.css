@@ -68,6 +68,10 @@ main.container { padding-block: 24px 48px; }
   .side-panel { position: sticky; top: 16px; }
 }
 
+@media (width > 960px) {
+  nav.section-links { display: none; }
+}
+
 @media (width <= 960px) {
   .columns { grid-template-columns: minmax(0, 1fr); }
 }

@@ -1,7 +1,6 @@
-.photos { display: grid; grid-template-columns: repeat(auto-fit, minmax(200px, 1fr)); gap: 12px; }
-.photos > button { position: relative; height: 240px; padding: 0; overflow: hidden; border: 0; border-radius: 14px; background: var(--background); cursor: zoom-in; }
-.photos > button img { width: 100%; height: 100%; object-fit: cover; }
-.photos > button:only-of-type img { object-fit: contain; }
+.photos { display: flex; flex-wrap: wrap; gap: 12px; }
+.photos > button { position: relative; min-width: 120px; min-height: 120px; padding: 0; overflow: hidden; border: 0; border-radius: 14px; background: var(--background); cursor: zoom-in; }
+.photos > button img { display: block; max-width: 100%; max-height: 286px; margin: auto; }
 .photos > button .icon-button { position: absolute; right: 8px; bottom: 8px; width: 36px; height: 36px; }
 
 .photo-viewer { width: 100%; height: 100%; padding: 16px; border: 0; background: var(--navy); }
@@ -23,7 +22,8 @@
 .key { display: flex; align-items: center; gap: 8px; font-size: 0.75rem; font-weight: 500; }
 .key::before { content: ""; width: 10px; height: 10px; }
 .site-key::before { border-radius: 3px; background: var(--primary); }
-.capture-key::before { border-radius: 50%; background: var(--tone); }
+.capture-key::before, .accuracy-key::before { border-radius: 50%; background: var(--tone); }
+.accuracy-key::before { opacity: 0.3; }
 
 progress { display: block; width: 100%; height: 10px; margin-block: 4px 8px; overflow: hidden; border: 0; border-radius: 5px; background: var(--primary-tint); appearance: none; --ribs: repeating-linear-gradient(60deg, var(--accent) 0 6px, var(--accent-text) 6px 7px); }
 progress::-webkit-progress-bar { background: none; }
@@ -36,5 +36,4 @@ progress::-moz-progress-bar { background: var(--ribs); }
 
 @container (width < 620px) {
   .location { grid-template-columns: minmax(0, 1fr); }
-  .photos > button { height: 200px; }
 }

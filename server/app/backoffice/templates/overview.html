@@ -18,7 +18,7 @@
 {% endmacro %}
 
 {% block title %}Overview{% endblock %}
-{% block subtitle %}Namaste, {{ operator.name }}. This is what waits for you.{% endblock %}
+{% block subtitle %}Namaste, {{ operator.name }}{% endblock %}
 {% block figures %}
 <div class="figures">
   <a href="/backoffice/flagged"><strong>{{ ui.queue_count(queue_counts.flagged) }}</strong> Flagged deliveries</a>

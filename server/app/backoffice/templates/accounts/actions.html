@@ -1,4 +1,4 @@
-<section class="card">
+<section class="card" id="actions">
   <h2>Contact</h2>
   <dl class="facts">
     {{ ui.fact("Name", user.name) }}

@@ -16,6 +16,11 @@
 </div>
 {% endblock %}
 {% block content %}
+<nav class="tabs section-links" aria-label="On this page">
+  {% for anchor in ["orders", "ledger", "redemptions", "actions"] %}
+  <a href="#{{ anchor }}">{{ anchor | capitalize }}</a>
+  {% endfor %}
+</nav>
 <div class="columns">
   <div class="stack">
     {% include "accounts/orders.html" %}

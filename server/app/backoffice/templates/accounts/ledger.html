@@ -27,7 +27,7 @@
     {% endfor %}
   </ul>
   {% else %}
-  {{ ui.empty_state("medal", "No points yet", "Every award, redemption and adjustment appears here.") }}
+  {{ ui.empty_state("medal", "No entries", "Every award, redemption and adjustment appears here.") }}
   {% endif %}
   {{ ui.pager(request, ledger, "ledger_cursor", "ledger") }}
 </section>

@@ -21,7 +21,7 @@
     </div>
     <div class="row-end">
       {% if order.awarded_points is not none %}<strong class="credit">{{ order.awarded_points | signed }}</strong>
-      {% else %}<small>No points{{ " yet" if order.status in POINTS_OUTLOOKS else "" }}</small>
+      {% else %}<small>No points{{ " yet" if order.status in POINTS_OUTLOOKS and not user.deleted_at else "" }}</small>
       {% endif %}
     </div>
     {% endcall %}

@@ -22,6 +22,8 @@
   "held": ("warning", "pause-circle", "Held"),
   "pending": ("primary", "clock-outline", "Pending"),
   "processing": ("primary", "progress-clock", "Processing"),
+  "claimed": ("primary", "account-edit", "Claimed"),
+  "unresolved": ("danger", "alert", "Unresolved"),
   "paid": ("success", "check-circle", "Paid"),
   "failed": ("danger", "close-circle", "Failed"),
 } %}

@@ -52,7 +52,7 @@
   {% if shows_user %}
   <div>{{ ui.display_name(redemption.user_name) }} <small>{{ redemption.role | capitalize }} · {{ redemption.city }}</small></div>
   {% endif %}
-  <div class="badges">{{ ui.redemption_badge(redemption) }}</div>
+  <div class="badges">{{ ui.redemption_badge(redemption, redemption.stage if shows_user else none) }}</div>
   <div class="row-end"><strong>{{ redemption.rupees | rupees }}</strong> <small>{{ redemption.points | count_of("point") }}</small></div>
 </a></li>
 {% endmacro %}
@@ -79,7 +79,7 @@
       <span class="marker primary">{{ ui.icon("account-edit") }}</span>
       <div>
         <strong>{{ labels.ACTIONS[entry.action].label }}{% if entry.detail %}: {{ entry.detail }}{% endif %}</strong>
-        {% if links_records %} · {{ record_link(entry) }}{% endif %}
+        {% if links_records %}{{ record_link(entry) }}{% endif %}
         <small>{{ entry.operator_name }} · {{ entry.created_at | time }}</small>
         <q>{{ entry.reason }}</q>
       </div>

@@ -17,8 +17,9 @@
 
 {% macro order_badge(status) %}{{ badge(*labels.ORDER_STATUSES[status]) }}{% endmacro %}
 
-{% macro redemption_badge(redemption) -%}
-{{ badge(*labels.REDEMPTION_STATUSES["held" if redemption.requires_review else redemption.status]) }}
+{% macro redemption_badge(redemption, stage) -%}
+{% set status = "held" if redemption.requires_review else redemption.status %}
+{{ badge(*labels.REDEMPTION_STATUSES[stage if stage in labels.REDEMPTION_STATUSES else status]) }}
 {%- endmacro %}
 
 {% macro product_badge(product) -%}

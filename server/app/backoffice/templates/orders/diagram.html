@@ -14,6 +14,7 @@
   <figcaption>
     <span class="key site-key">Site pin, with its {{ MAX_DISTANCE_M }} m limit</span>
     <span class="key capture-key">Photo, {{ position }}</span>
+    {% if capture.radius > 8 %}<span class="key accuracy-key">Its GPS accuracy</span>{% endif %}
   </figcaption>
 </figure>
 {% else %}

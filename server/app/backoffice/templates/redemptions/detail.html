@@ -13,7 +13,7 @@
   "brand": "Brand",
 } %}
 {% block title %}{{ labels.REDEMPTION_KINDS[redemption.kind].label }}{% endblock %}
-{% block subtitle %}{{ ui.redemption_badge(redemption) }} <span>for {{ ui.user_name(user) }}</span>{% endblock %}
+{% block subtitle %}{{ ui.redemption_badge(redemption, stage) }} <span>for {{ ui.user_name(user) }}</span>{% endblock %}
 {% block figures %}
 <div class="figures">
   {{ ui.figure(redemption.rupees | rupees, "Amount") }}
@@ -34,7 +34,8 @@
         {{ ui.fact("Amount", redemption.rupees | rupees) }}
         {{ ui.fact("Requested", redemption.created_at | time) }}
         {% if redemption.attempt_count %}
-        {{ ui.fact("Sent to the provider", redemption.attempt_count | count_of("time") ~ ", first on " ~ redemption.processing_since | time) }}
+        {{ ui.fact("Sent to the provider", redemption.processing_since | time) }}
+        {{ ui.fact("Attempts", redemption.attempt_count | number) }}
         {% endif %}
         {% if redemption.provider_ref %}{{ ui.fact("Reference", redemption.provider_ref, "copyable") }}{% endif %}
         {% if redemption.voucher_code %}{{ ui.fact("Voucher code", redemption.voucher_code, "copyable") }}{% endif %}
@@ -66,7 +67,7 @@
           </div>
           {% endfor %}
         </dl>
-        <small>The largest sources in the last {{ counterparties | sum("order_count") | count_of("completed order") }}. Two accounts that trade only with each other may be one person.</small>
+        <small>The largest sources among recent orders. Two accounts that trade only with each other may be one person.</small>
         {% else %}
         <p class="muted">From adjustments alone: this account has no completed order.</p>
         {% endif %}
