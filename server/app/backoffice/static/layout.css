@@ -85,7 +85,7 @@ main.container { padding-block: 24px 48px; }
 
   .navigation { gap: 0; padding-inline: 8px; }
   .navigation a { flex: auto; flex-direction: column; gap: 2px; padding: 10px 2px 6px; font-size: 0.6875rem; }
-  .navigation .count { position: absolute; top: 2px; left: calc(50% + 6px); min-width: 18px; padding-inline: 4px; line-height: 18px; }
+  .navigation .count { position: absolute; top: 0; right: calc(50% - 24px); min-width: 18px; padding-inline: 4px; line-height: 18px; }
 
   .heading { flex-direction: column; align-items: stretch; padding-block: 16px; }
   .heading h1 { font-size: 1.375rem; }

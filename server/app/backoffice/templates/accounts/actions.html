@@ -1,4 +1,4 @@
-<section class="card" id="actions">
+<section class="card">
   <h2>Contact</h2>
   <dl class="facts">
     {{ ui.fact("Name", user.name) }}

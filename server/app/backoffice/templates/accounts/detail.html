@@ -37,7 +37,7 @@
       {{ ui.pager(request, redemptions, "redemptions_cursor", "redemptions") }}
     </section>
   </div>
-  <div class="stack">
+  <div class="stack" id="actions">
     {% if user.deleted_at %}
     {% call ui.notice("primary", "cancel", "The user deleted this account") %}
     <p>Its balance was forfeited, and it can no longer be changed.</p>
