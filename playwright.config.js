@@ -37,7 +37,8 @@ module.exports = defineConfig({
       timeout: 180_000,
     },
     {
-      command: `npm run export:preview && sirv dev/dist --quiet --port ${PREVIEW_PORT}`,
+      command: 'npm run export:preview && sirv dev/dist --quiet',
+      env: { PORT: String(PREVIEW_PORT) },
       cwd: __dirname,
       port: PREVIEW_PORT,
       timeout: 600_000,
