@@ -4,8 +4,12 @@ import { Touchable } from './Touchable';
 import { COLORS, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from '../basics/AppText';
 
-/** @param {{options: {value: string, label: string}[]}} props */
-export function SegmentedControl({ label, options, value, onChange }) {
+/**
+ * In a row, pass `isInline`: Yoga gives the parent of growing children the whole width of the row.
+ *
+ * @param {{options: {value: string, label: string}[]}} props
+ */
+export function SegmentedControl({ label, options, value, isInline = false, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -15,7 +19,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            style={styles.segment}
+            style={[styles.segment, !isInline && styles.growingSegment]}
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.face, isSelected && styles.selectedFace]}>
@@ -38,12 +42,12 @@ export function SegmentedControl({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADII.button, backgroundColor: COLORS.track },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: SIZES.button,
     minHeight: SIZES.touchTarget,
     padding: SPACING.xs,
   },
+  growingSegment: { flexGrow: 1 },
   face: {
     flexGrow: 1,
     alignItems: 'center',

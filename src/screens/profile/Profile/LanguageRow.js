@@ -33,6 +33,7 @@ export function LanguageRow() {
           label={t('profile.language')}
           options={LANGUAGES.map(({ code, name }) => ({ value: code, label: name }))}
           value={user.language}
+          isInline
           onChange={changeLanguage}
         />
       }

@@ -41,6 +41,7 @@ export function AmountField({ balance }) {
               label: t(`units.${unit}`),
             }))}
             value={values.unit}
+            isInline
             onChange={changeUnit}
           />
         }

@@ -50,6 +50,7 @@ export function LineEditor({ index, children }) {
               label: t(`units.${unit}`),
             }))}
             value={line.unit}
+            isInline
             onChange={(unit) => setFieldValue(`${fieldPath}.unit`, unit)}
           />
         }
