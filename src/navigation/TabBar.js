@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '../components';
+import { FittedText, Icon, Touchable } from '../components';
 import { COLORS, RADII, SPACING } from '../theme';
 
 const TABS = {
@@ -31,14 +31,9 @@ export function TabBar({ state, navigation, insets }) {
             <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
               <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
             </View>
-            <AppText
-              variant={isSelected ? 'captionStrong' : 'caption'}
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <FittedText variant={isSelected ? 'captionStrong' : 'caption'} color={color}>
               {t(labelKey)}
-            </AppText>
+            </FittedText>
           </Touchable>
         );
       })}

@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { COLORS, MAX_FONT_SCALE, TEXT_STYLES } from '../../theme';
 
@@ -16,3 +16,15 @@ export function AppText({ variant = 'body', color = COLORS.text, align, style, .
 export function Caption(props) {
   return <AppText variant="caption" color={COLORS.textMuted} {...props} />;
 }
+
+/** One line whose font shrinks until it fits. */
+export function FittedText({ style, ...textProps }) {
+  return (
+    <AppText numberOfLines={1} adjustsFontSizeToFit style={[style, styles.fitted]} {...textProps} />
+  );
+}
+
+const styles = StyleSheet.create({
+  // A fixed line height does not shrink, so a frame one pixel too short gives the minimum font size.
+  fitted: { lineHeight: undefined },
+});

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from './Touchable';
 import { COLORS, RADII, SIZES, SPACING } from '../../theme';
-import { AppText } from '../basics/AppText';
+import { FittedText } from '../basics/AppText';
 
 /**
  * In a row, pass `isInline`: Yoga gives the parent of growing children the whole width of the row.
@@ -23,14 +23,12 @@ export function SegmentedControl({ label, options, value, isInline = false, onCh
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.face, isSelected && styles.selectedFace]}>
-              <AppText
+              <FittedText
                 variant={isSelected ? 'bodyStrong' : 'label'}
                 color={isSelected ? COLORS.primary : COLORS.textMuted}
-                numberOfLines={1}
-                adjustsFontSizeToFit
               >
                 {option.label}
-              </AppText>
+              </FittedText>
             </View>
           </Touchable>
         );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { styles } from './styles';
-import { AppText, Caption, Card, TierMedal } from '../../../components';
+import { Caption, Card, FittedText, TierMedal } from '../../../components';
 import { useProgramRules } from '../../../contexts/AccountContext';
 import { formatNumber } from '../../../utils/numbers';
 
@@ -19,14 +19,9 @@ export function TierLadder({ currentTier }) {
           style={[styles.tier, tier === currentTier && styles.currentTier]}
         >
           <TierMedal tier={tier} />
-          <AppText
-            variant="captionStrong"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.tierName}
-          >
+          <FittedText variant="captionStrong" style={styles.tierName}>
             {t(`tiers.${tier}`)}
-          </AppText>
+          </FittedText>
           <Caption>{formatNumber(minLifetimePoints)}</Caption>
           <Caption>{`${multiplier}×`}</Caption>
         </View>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, ProductArtwork, Touchable } from '../../../../components';
+import { FittedText, ProductArtwork, Touchable } from '../../../../components';
 import { useProducts } from '../../../../contexts/AccountContext';
 import { styles } from '../styles';
 
@@ -19,9 +19,7 @@ export function ProductGrid({ selectedId, onSelect }) {
             onPress={() => onSelect(id)}
           >
             <ProductArtwork productLine={line} size={44} />
-            <AppText variant="captionMedium" numberOfLines={1} adjustsFontSizeToFit>
-              {t(`newRequest.productLabels.${line}`)}
-            </AppText>
+            <FittedText variant="captionMedium">{t(`newRequest.productLabels.${line}`)}</FittedText>
           </Touchable>
         </View>
       ))}
