@@ -11,11 +11,24 @@ export const CODE_LENGTH = 6;
 class CodeCells extends OtpTextInput {
   constructor(props) {
     super(props);
-    const setCellText = this.onTextChange;
+    const { onTextChange: setCellText, onKeyPress: handleKeyPress } = this;
+
+    // The library's Backspace handler throws on a cell that has never held text.
+    this.state.otpText = Array(CODE_LENGTH).fill('');
+
+    // A cell also receives several digits when they are typed before the focus has moved.
     this.onTextChange = (text, cellIndex) => {
-      const digits = extractDigits(text);
-      if (digits.length >= CODE_LENGTH) this.setValue(digits.slice(0, CODE_LENGTH), true);
-      else setCellText(digits.slice(-1), cellIndex);
+      const digits = [...extractDigits(text)];
+      const startIndex = digits.length >= CODE_LENGTH ? 0 : cellIndex;
+      if (digits.length === 0) setCellText('', cellIndex);
+      digits
+        .slice(0, CODE_LENGTH - startIndex)
+        .forEach((digit, offset) => setCellText(digit, startIndex + offset));
+    };
+
+    // For any other key, the library would move the focus a second time.
+    this.onKeyPress = (event, cellIndex) => {
+      if (event.nativeEvent.key === 'Backspace') handleKeyPress(event, cellIndex);
     };
   }
 }
