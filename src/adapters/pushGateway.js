@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
@@ -8,6 +9,8 @@ import { Platform } from 'react-native';
  * @property {boolean} wasTapped False for a message that arrives while the app is open.
  */
 
+const HAS_PROMPTED_KEY = 'has-prompted-for-push';
+
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
@@ -16,6 +19,19 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+/** Prompts once. Android's permission status is `denied` both before and after a first refusal. */
+async function resolvePermission() {
+  if (await AsyncStorage.getItem(HAS_PROMPTED_KEY)) return Notifications.getPermissionsAsync();
+  const permission = await Notifications.requestPermissionsAsync();
+  await AsyncStorage.setItem(HAS_PROMPTED_KEY, 'true');
+  return permission;
+}
+
+/** On iOS, `content.data` holds only the `body` key of the APNs payload. */
+function getMessageData({ request }) {
+  return request.content.data ?? request.trigger?.payload ?? {};
+}
 
 export const pushGateway = {
   /** @returns {Promise<string>} The operating system's push token. */
@@ -27,7 +43,7 @@ export const pushGateway = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    const permission = await Notifications.requestPermissionsAsync();
+    const permission = await resolvePermission();
     if (!permission.granted) {
       throw new Error(`Notification permission status is "${permission.status}".`);
     }
@@ -42,13 +58,13 @@ export const pushGateway = {
   onMessage(handler) {
     function handleTap({ notification }) {
       Notifications.clearLastNotificationResponse();
-      handler({ data: notification.request.content.data ?? {}, wasTapped: true });
+      handler({ data: getMessageData(notification), wasTapped: true });
     }
 
     const subscriptions = [
       Notifications.addNotificationResponseReceivedListener(handleTap),
       Notifications.addNotificationReceivedListener((notification) =>
-        handler({ data: notification.request.content.data ?? {}, wasTapped: false }),
+        handler({ data: getMessageData(notification), wasTapped: false }),
       ),
     ];
     const launchResponse = Notifications.getLastNotificationResponse();

@@ -10,6 +10,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -45,6 +46,15 @@ test('registration fails without the permission', async () => {
   await expect(pushGateway.register()).rejects.toThrow('permission status is "denied"');
 });
 
+test('a second registration shows no prompt', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  await pushGateway.register();
+
+  await pushGateway.register();
+
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
 test('registration creates a notification channel on Android only', async () => {
   await pushGateway.register();
 
@@ -68,6 +78,15 @@ test('a tap is reported with its data', () => {
   pushGateway.onMessage(handler);
 
   emitEvent(Notifications.addNotificationResponseReceivedListener, { notification: NOTIFICATION });
+
+  expect(handler).toHaveBeenCalledWith({ data: DATA, wasTapped: true });
+});
+
+test('data at the top level of an APNs payload is reported', () => {
+  const notification = { request: { content: { data: null }, trigger: { payload: DATA } } };
+  pushGateway.onMessage(handler);
+
+  emitEvent(Notifications.addNotificationResponseReceivedListener, { notification });
 
   expect(handler).toHaveBeenCalledWith({ data: DATA, wasTapped: true });
 });

@@ -11,7 +11,7 @@ export function usePushMessages(onTap) {
   const { pushGateway } = useAdapters();
   const queryClient = useQueryClient();
 
-  // As a query, a failed registration is repeated on reconnect. The app works without push.
+  // As a query, a failed registration is repeated on reconnect and on return from Settings.
   useQuery({
     queryKey: ['pushRegistration'],
     queryFn: async () => {
@@ -19,7 +19,6 @@ export function usePushMessages(onTap) {
       return true;
     },
     staleTime: Infinity,
-    refetchOnWindowFocus: false,
     meta: { isTemporary: true },
   });
 

@@ -128,6 +128,15 @@ describe('push registration', () => {
     expect(screen.getByLabelText('Balance: 0 points')).toBeOnTheScreen();
   });
 
+  test('that lacked the permission is repeated on return from Settings', async () => {
+    adapters.pushGateway.register.mockRejectedValueOnce(new Error('Permission is denied.'));
+    await launchSignedIn();
+
+    await leaveAppFor(10);
+
+    expect(listRequestBodies('post', '/devices')).toHaveLength(1);
+  });
+
   test('that timed out is repeated on reconnect', async () => {
     await storeSession();
     api.onPost('/devices').timeout();
