@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.core.database import fetch_rows, select_columns
 from app.core.inputs import Name
 from app.core.pagination import PageQuery, decode_cursor, split_page
-from app.users.districts import find_nearby_pin_codes
+from app.users.districts import find_nearby_pin_codes, is_nearby
 from app.users.models import Role, User
 from app.users.schemas import DealerPage
 
@@ -43,7 +43,7 @@ def is_dealer_available(user: User, site_pin_code: str) -> bool:
         user.role is Role.DEALER
         and user.deleted_at is None
         and not user.is_unlisted
-        and user.pin_code in find_nearby_pin_codes(site_pin_code)
+        and is_nearby(site_pin_code, user.pin_code)
     )
 
 
