@@ -3,9 +3,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.sessions import revoke_all_sessions
 from app.core.clock import get_current_time
-from app.orders.models import Actor, Order, OrderAction, OrderStatus
+from app.orders.models import PARTY_ID, Actor, Order, OrderAction, OrderStatus
 from app.orders.service import apply_transition
-from app.orders.summaries import PARTY_ID
 from app.orders.transitions import get_party
 from app.points.service import close_wallet
 from app.users.schemas import UserProfile

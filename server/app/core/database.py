@@ -3,12 +3,13 @@ from contextlib import asynccontextmanager
 from typing import Any, cast
 
 import psycopg
-from sqlalchemy import ColumnElement, Result, event
+from pydantic_core import from_json
+from sqlalchemy import ColumnElement, CursorResult, Executable, Function, event
 from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
-from sqlmodel import func, literal_column
+from sqlmodel import any_, col, func, literal_column
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
+from sqlmodel.sql.expression import Select, SelectOfScalar
 
 from app.core.settings import DatabaseSettings
 
@@ -41,6 +42,7 @@ async def open_database(settings: DatabaseSettings) -> AsyncIterator[SessionFact
         pool_pre_ping=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
@@ -63,18 +65,37 @@ def add_columns(statement: ColumnSelect, *columns: Any) -> ColumnSelect:
     return cast("ColumnSelect", statement.add_columns(*columns))
 
 
-def aggregate_json(*columns: Any, order_by: Any) -> ColumnElement[Any]:
-    """Aggregate child rows into a JSON array of objects keyed by column name."""
+def build_json_object(*columns: Any) -> Function[Any]:
+    """Build a JSON object keyed by column name."""
     keys_and_values: list[ColumnElement[Any]] = []
     for column in columns:
         keys_and_values += [literal_column(f"'{column.key}'"), column]
-    return func.json_agg(func.json_build_object(*keys_and_values)).aggregate_order_by(order_by)
+    return func.json_build_object(*keys_and_values)
+
+
+def aggregate_json(*columns: Any, order_by: Any) -> ColumnElement[Any]:
+    """Aggregate child rows into a JSON array of objects."""
+    return func.json_agg(build_json_object(*columns)).aggregate_order_by(order_by)
+
+
+def is_in_result(column: Any, statement: ColumnSelect | SelectOfScalar[Any]) -> ColumnElement[bool]:
+    """Like IN, but PostgreSQL always runs `statement` first and then looks up each value."""
+    return col(column) == any_(func.array(statement.correlate(None).scalar_subquery()))
+
+
+async def execute_statement(
+    session: AsyncSession, statement: Executable, params: RowDict | list[RowDict]
+) -> CursorResult[Any]:
+    """Run a statement that loads no entities on the session's connection, which skips the ORM."""
+    await session.flush()
+    connection = await session.connection()
+    return await connection.execute(statement, params)
 
 
 async def fetch_rows(
     session: AsyncSession, statement: ColumnSelect, **params: Any
 ) -> list[RowDict]:
-    result = cast("Result[Any]", await session.exec(statement, params=params))
+    result = await execute_statement(session, statement, params)
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 

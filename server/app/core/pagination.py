@@ -56,14 +56,17 @@ def split_page(
     return rows[:limit], encode_cursor(get_sort_key(rows[limit - 1]))
 
 
-def paginate_newest_first(statement: ColumnSelect, sequence_column: Any) -> ColumnSelect:
-    """Prepare `statement` for fetch_page."""
+def limit_to_page(statement: ColumnSelect, sequence_column: Any) -> ColumnSelect:
     return (
-        add_columns(statement, sequence_column.label("sort_key"))
-        .where(sequence_column < bindparam("sort_key"))
+        statement.where(sequence_column < bindparam("sort_key"))
         .order_by(sequence_column.desc())
         .limit(bindparam("row_count"))
     )
+
+
+def paginate_newest_first(statement: ColumnSelect, sequence_column: Any) -> ColumnSelect:
+    """Prepare `statement` for fetch_page."""
+    return limit_to_page(add_columns(statement, sequence_column.label("sort_key")), sequence_column)
 
 
 async def fetch_page(

@@ -7,15 +7,14 @@ from app.core.database import RowDict, fetch_row, fetch_rows, select_columns
 from app.core.errors import ApiError, ErrorCode
 from app.core.pagination import PageQuery, fetch_page, paginate_newest_first
 from app.dashboards.schemas import ProjectDetail, ProjectPage, StatusCounts
-from app.orders.models import ACTIVE_STATUSES, Order, OrderLine, OrderStatus, Project
+from app.orders.models import ACTIVE_STATUSES, Order, OrderLine, OrderStatus, Project, has_status
 from app.orders.rules import compute_project_key
 from app.points.models import PointTransaction
 
 STATUS_COUNT_COLUMNS = [
-    func.count().filter(col(Order.status) == status).label(status.value)
-    for status in ACTIVE_STATUSES
+    func.count().filter(has_status(status)).label(status.value) for status in ACTIVE_STATUSES
 ]
-COUNTS_TOWARD_QUANTITY = col(Order.status).not_in([OrderStatus.DECLINED, OrderStatus.CANCELLED])
+COUNTS_TOWARD_QUANTITY = ~has_status(OrderStatus.DECLINED, OrderStatus.CANCELLED)
 
 SELECT_EARNED_POINTS = select(PointTransaction.points).where(
     PointTransaction.order_id == Order.id, PointTransaction.user_id == Order.requester_id

@@ -16,8 +16,16 @@ from app.dashboards.schemas import (
     StatusCounts,
 )
 from app.notifications.models import Notification
-from app.orders.models import ACTIVE_STATUSES, Actor, Order, OrderStatus, Project
-from app.orders.summaries import FILTER_CONDITIONS, PARTY_ID, build_summary_fields, select_summaries
+from app.orders.models import (
+    ACTIVE_STATUSES,
+    PARTY_ID,
+    Actor,
+    Order,
+    OrderStatus,
+    Project,
+    has_status,
+)
+from app.orders.summaries import FILTER_CONDITIONS, build_summary_fields, select_summaries
 from app.points.models import Wallet
 from app.points.queries import build_wallet, list_transactions
 from app.users.models import Role
@@ -32,7 +40,7 @@ COUNT_UNREAD_NOTIFICATIONS = select(func.count()).where(
 )
 COUNT_PROJECTS = select(func.count()).where(col(Project.requester_id) == bindparam("user_id"))
 COUNT_DISPATCHES = select(func.count()).where(
-    col(Order.dealer_id) == bindparam("user_id"), FILTER_CONDITIONS["dispatched_since"]
+    col(Order.dealer_id) == bindparam("user_id"), FILTER_CONDITIONS["dispatch_day_start"]
 )
 
 
@@ -41,7 +49,7 @@ def select_totals(party: Actor) -> ColumnSelect:
     is_own_order = PARTY_ID[party] == bindparam("user_id")
     status_counts = (
         select_columns(*STATUS_COUNT_COLUMNS)
-        .where(is_own_order, col(Order.status).in_(ACTIVE_STATUSES))
+        .where(is_own_order, has_status(*ACTIVE_STATUSES))
         .subquery()
     )
     return (
@@ -70,7 +78,7 @@ def build_preview_statement(party: Actor, status: OrderStatus) -> ColumnSelect:
     urgency = col(Order.preferred_date) if status is OrderStatus.ACCEPTED else col(Order.updated_at)
     return (
         select_summaries(party)
-        .where(Order.status == status)
+        .where(has_status(status))
         .order_by(urgency, col(Order.order_number))
         .limit(PREVIEW_ORDER_COUNT[party])
     )
@@ -118,7 +126,7 @@ async def get_architect_dashboard(session: AsyncSession, user_id: UUID) -> Archi
 
 async def get_dealer_dashboard(session: AsyncSession, user_id: UUID) -> DealerDashboard:
     totals = await fetch_totals(
-        session, SELECT_DEALER_TOTALS, user_id=user_id, dispatched_since=get_start_of_today()
+        session, SELECT_DEALER_TOTALS, user_id=user_id, dispatch_day_start=get_start_of_today()
     )
     dispatched_orders = await list_preview_orders(
         session, user_id, Actor.DEALER, OrderStatus.DISPATCHED, totals

@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.catalog.service import list_products
 from app.core.clock import get_current_date
-from app.core.database import RowDict
+from app.core.database import RowDict, execute_statement
 from app.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from app.orders.models import Actor, Order, OrderLine, OrderStatus, Project
 from app.orders.rules import MAX_PREFERRED_DATE_DAYS, compute_project_key
@@ -24,7 +24,7 @@ SELECT_ORDER_ID_BY_KEY = select(Order.id).where(
 # FOR SHARE makes a concurrent account deletion wait for the new order, and then cancel it.
 LOCK_PARTIES = (
     select(User)
-    .where(col(User.id).in_(bindparam("user_ids", expanding=True)))
+    .where(col(User.id).in_([bindparam("requester_id"), bindparam("dealer_id")]))
     .order_by(col(User.id))
     .with_for_update(read=True)
 )
@@ -32,7 +32,10 @@ INSERT_ORDER = (
     insert(Order)
     .on_conflict_do_nothing(index_elements=["requester_id", "idempotency_key"])
     .returning(Order)
+    # Binds the parameters as they are; the default treats them as a bulk insert, which is slower.
+    .execution_options(dml_strategy="orm")
 )
+INSERT_LINES = insert(OrderLine)
 UPSERT_PROJECT = insert(Project).on_conflict_do_update(
     index_elements=["requester_id", "project_key"],
     set_={"last_order_number": insert(Project).excluded.last_order_number},
@@ -57,8 +60,8 @@ def validate_preferred_date(preferred_date: date) -> None:
 async def lock_parties(
     session: AsyncSession, requester_id: UUID, dealer_id: UUID, site_pin_code: str
 ) -> None:
-    result = await session.exec(LOCK_PARTIES, params={"user_ids": [requester_id, dealer_id]})
-    users = {user.id: user for user in result}
+    params = {"requester_id": requester_id, "dealer_id": dealer_id}
+    users = {user.id: user for user in await session.exec(LOCK_PARTIES, params=params)}
     if users[requester_id].deleted_at is not None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The account is deleted")
     if dealer_id not in users or not is_dealer_available(users[dealer_id], site_pin_code):
@@ -98,7 +101,7 @@ async def upsert_project(session: AsyncSession, order: Order) -> None:
         "name": order.project_name,
         "last_order_number": order.order_number,
     }
-    await session.exec(UPSERT_PROJECT, params=project)
+    await execute_statement(session, UPSERT_PROJECT, project)
 
 
 async def create_order(
@@ -131,7 +134,7 @@ async def create_order(
         return (await session.exec(SELECT_ORDER_ID_BY_KEY, params=key)).one()
 
     line_rows = [{**row, "order_id": order.id} for row in line_rows]
-    await session.exec(insert(OrderLine), params=line_rows)
+    await execute_statement(session, INSERT_LINES, line_rows)
     await upsert_project(session, order)
     await record_event(session, order, Actor.REQUESTER)
     return order.id

@@ -12,10 +12,18 @@ from app.core.database import ColumnSelect, RowDict, add_columns, aggregate_json
 from app.core.errors import ApiError, ErrorCode
 from app.core.signing import MediaUrlSigner
 from app.deliveries.models import ProofOfDelivery
-from app.orders.models import ACTIVE_STATUSES, Actor, Order, OrderEvent, OrderStatus
+from app.orders.models import (
+    ACTIVE_STATUSES,
+    COUNTERPARTY_ID,
+    PARTY_ID,
+    Actor,
+    Order,
+    OrderEvent,
+    OrderStatus,
+)
 from app.orders.rules import AUTO_COMPLETE_DELAY
 from app.orders.schemas import LinePoints, OrderDetail, OrderPoints, PodPublic
-from app.orders.summaries import PARTY_ID, build_point, build_summary_fields, select_summaries
+from app.orders.summaries import build_point, build_summary_fields, select_summaries
 from app.orders.transitions import get_party
 from app.points.models import PointTransaction, Wallet
 from app.points.rules import calculate_line_points, get_tier_rule
@@ -47,7 +55,8 @@ def build_detail_statement(party: Actor) -> ColumnSelect:
             Order.decline_reason,
             Order.vehicle_number,
             Order.flag_reasons,
-            User.phone,
+            Order.pod_received_at,
+            select(User.phone).where(User.id == COUNTERPARTY_ID[party]).label("phone"),
             SELECT_EVENTS.label("events"),
             ProofOfDelivery.photo_keys,
             ProofOfDelivery.captured_lat,

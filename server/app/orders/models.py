@@ -3,7 +3,20 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlmodel import ARRAY, BigInteger, Field, Index, UniqueConstraint, text
+from sqlalchemy import ColumnElement
+from sqlmodel import (
+    ARRAY,
+    BigInteger,
+    Column,
+    Computed,
+    Field,
+    Index,
+    String,
+    UniqueConstraint,
+    col,
+    literal_column,
+    text,
+)
 
 from app.catalog.models import ProductLine
 from app.core.clock import get_current_time
@@ -54,17 +67,41 @@ class FlagReason(StrEnum):
     POD_MISSING = auto()
 
 
+# A search holds no line break, so it never matches across the two columns.
+SEARCH_TEXT_EXPRESSION = "lower(address || chr(10) || coalesce(project_name, ''))"
+
+
+def create_active_index(party_column: str) -> Index:
+    """Keeps the Active tab and the dashboard's counts independent of a party's history."""
+    return Index(
+        f"ix_orders_{party_column}_active",
+        party_column,
+        "order_number",
+        postgresql_include=["status"],
+        postgresql_where=text(
+            "status IN ('requested', 'accepted', 'dispatched', 'delivered', 'flagged')"
+        ),
+    )
+
+
 class Order(TableModel, table=True):
     __tablename__ = "orders"
     __table_args__ = (
         UniqueConstraint("order_number"),
         UniqueConstraint("requester_id", "idempotency_key"),
-        Index(None, "requester_id", "order_number"),
+        # The included columns let a search read a party's orders without visiting the table.
+        Index(
+            None, "requester_id", "order_number", postgresql_include=["dealer_id", "search_text"]
+        ),
+        Index(
+            None, "dealer_id", "order_number", postgresql_include=["requester_id", "search_text"]
+        ),
         Index(None, "requester_id", "status", "order_number"),
         Index(None, "requester_id", "project_key", "order_number"),
-        Index(None, "dealer_id", "order_number"),
         Index(None, "dealer_id", "status", "order_number"),
         Index(None, "dealer_id", "dispatched_at"),
+        create_active_index("requester_id"),
+        create_active_index("dealer_id"),
         Index(
             "ix_orders_awaiting_completion",
             "status",
@@ -90,6 +127,9 @@ class Order(TableModel, table=True):
     preferred_date: date
     project_name: str | None
     project_key: str
+    search_text: str | None = Field(
+        default=None, sa_column=Column(String, Computed(SEARCH_TEXT_EXPRESSION, persisted=True))
+    )
     note: str | None
     decline_reason: str | None = None
     vehicle_number: str | None = None
@@ -103,6 +143,15 @@ class Order(TableModel, table=True):
 
     def get_party_ids(self) -> dict[Actor, UUID]:
         return {Actor.REQUESTER: self.requester_id, Actor.DEALER: self.dealer_id}
+
+
+PARTY_ID = {Actor.REQUESTER: col(Order.requester_id), Actor.DEALER: col(Order.dealer_id)}
+COUNTERPARTY_ID = {Actor.REQUESTER: col(Order.dealer_id), Actor.DEALER: col(Order.requester_id)}
+
+
+def has_status(*statuses: OrderStatus) -> ColumnElement[bool]:
+    """Compare with constants: a prepared plan takes a parameter for a status of average share."""
+    return col(Order.status).in_([literal_column(f"'{status.value}'") for status in statuses])
 
 
 class OrderLine(TableModel, table=True):

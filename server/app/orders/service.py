@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import bindparam, col, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
+from app.core.database import execute_statement
 from app.core.errors import ApiError, ErrorCode, FieldErrorCode, InvalidFieldError
 from app.live_updates.schemas import Resource
 from app.live_updates.service import publish_update
@@ -25,6 +26,19 @@ from app.points.rules import calculate_line_points
 from app.points.service import award_order_points
 from app.users.schemas import UserProfile
 
+INSERT_EVENT = insert(OrderEvent)
+INSERT_NOTIFICATIONS = insert(Notification)
+SELECT_LINE_RATES = select(col(OrderLine.quantity_kg), OrderLine.points_per_tonne).where(
+    col(OrderLine.order_id) == bindparam("order_id")
+)
+# populate_existing replaces a status that the session loaded before it held the lock.
+LOCK_ORDER = (
+    select(Order)
+    .where(col(Order.id) == bindparam("order_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 def require_own_order(order: Order | None, user: UserProfile) -> Order:
     if order is None or user.id not in order.get_party_ids().values():
@@ -39,9 +53,7 @@ def require_allowed_action(order: Order, actor: Actor, action: OrderAction) -> N
 
 
 async def lock_order(session: AsyncSession, order_id: UUID) -> Order:
-    order = await session.get(
-        Order, order_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    order = await session.scalar(LOCK_ORDER, {"order_id": order_id})
     if order is None:
         raise ApiError(ErrorCode.NOT_FOUND, "The order does not exist")
     return order
@@ -55,23 +67,23 @@ async def record_event(
     reason: str | None = None,
 ) -> None:
     """Add the order's new status to its timeline, and notify each party that did not cause it."""
-    session.add(
-        OrderEvent(
-            order_id=order.id,
-            status=order.status,
-            actor=actor,
-            action=action,
-            reason=reason,
-            created_at=order.updated_at,
-        )
-    )
+    event = {
+        "order_id": order.id,
+        "status": order.status,
+        "actor": actor,
+        "action": action,
+        "reason": reason,
+        "created_at": order.updated_at,
+    }
+    await execute_statement(session, INSERT_EVENT, event)
     party_ids = order.get_party_ids()
     notification_type = NotificationType(f"order_{order.status}")
-    session.add_all(
-        Notification(user_id=user_id, type=notification_type, order_id=order.id)
+    notifications = [
+        {"user_id": user_id, "type": notification_type, "order_id": order.id}
         for party, user_id in party_ids.items()
         if party is not actor
-    )
+    ]
+    await execute_statement(session, INSERT_NOTIFICATIONS, notifications)
     resources = [Resource.ORDERS, Resource.NOTIFICATIONS]
     if order.status is OrderStatus.COMPLETED:
         resources.append(Resource.WALLET)
@@ -79,8 +91,7 @@ async def record_event(
 
 
 async def calculate_base_points(session: AsyncSession, order_id: UUID) -> int:
-    statement = select(col(OrderLine.quantity_kg), OrderLine.points_per_tonne)
-    lines = await session.exec(statement.where(OrderLine.order_id == order_id))
+    lines = await session.exec(SELECT_LINE_RATES, params={"order_id": order_id})
     return sum(calculate_line_points(quantity_kg, rate) for quantity_kg, rate in lines)
 
 

@@ -1,25 +1,36 @@
 """Order lists. Each is one statement, built once for each party and combination of filters."""
 
-import re
-from functools import cache
-from typing import Any
+from datetime import timedelta
+from functools import lru_cache
 
-from sqlmodel import String, bindparam, cast, col, or_, select
+from sqlmodel import String, UTCDateTime, and_, bindparam, cast, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_start_of_today
-from app.core.database import ColumnSelect, RowDict, aggregate_json, select_columns
-from app.core.inputs import convert_digits_to_ascii
-from app.core.pagination import fetch_page, paginate_newest_first
-from app.orders.models import Actor, Order, OrderLine
+from app.core.database import (
+    ColumnSelect,
+    RowDict,
+    aggregate_json,
+    build_json_object,
+    is_in_result,
+    select_columns,
+)
+from app.core.pagination import fetch_page, limit_to_page, paginate_newest_first
+from app.orders.models import (
+    COUNTERPARTY_ID,
+    PARTY_ID,
+    Actor,
+    Order,
+    OrderLine,
+    OrderStatus,
+    has_status,
+)
 from app.orders.rules import compute_project_key
 from app.orders.schemas import OrderPage, OrderQuery
+from app.orders.search import build_search_condition, build_search_params
 from app.orders.transitions import get_party, list_allowed_actions
 from app.users.models import USER_DISPLAY_NAME, User
 from app.users.schemas import UserProfile
-
-PARTY_ID = {Actor.REQUESTER: col(Order.requester_id), Actor.DEALER: col(Order.dealer_id)}
-COUNTERPARTY_ID = {Actor.REQUESTER: col(Order.dealer_id), Actor.DEALER: col(Order.requester_id)}
 
 SELECT_LINES = select(
     aggregate_json(
@@ -32,48 +43,43 @@ SELECT_LINES = select(
         order_by=OrderLine.line_index,
     )
 ).where(OrderLine.order_id == Order.id)
+SELECT_PARTY = select(
+    build_json_object(User.id, User.role, USER_DISPLAY_NAME.label("display_name"))
+)
 
+DISPATCH_DAY_START = bindparam("dispatch_day_start", type_=UTCDateTime)
 # Keyed by the parameter whose presence switches the condition on.
 FILTER_CONDITIONS = {
-    "statuses": col(Order.status).in_(bindparam("statuses", expanding=True)),
     "project_key": col(Order.project_key) == bindparam("project_key"),
-    "dispatched_since": col(Order.dispatched_at) >= bindparam("dispatched_since"),
-    "search_pattern": or_(
-        col(Order.order_number) == bindparam("search_number"),
-        col(Order.address).ilike(bindparam("search_pattern")),
-        col(Order.project_name).ilike(bindparam("search_pattern")),
-        USER_DISPLAY_NAME.ilike(bindparam("search_pattern")),
+    # Without the upper bound, a prepared plan expects many matches and ignores the index.
+    "dispatch_day_start": and_(
+        col(Order.dispatched_at) >= DISPATCH_DAY_START,
+        col(Order.dispatched_at) < DISPATCH_DAY_START + timedelta(days=1),
     ),
 }
 
 
 def select_summaries(party: Actor) -> ColumnSelect:
     """Select the orders in which the user given as `user_id` is `party`."""
-    return (
-        select_columns(
-            Order.id,
-            Order.order_number,
-            Order.status,
-            Order.requester_id,
-            Order.dealer_id,
-            Order.address,
-            Order.pin_code,
-            Order.site_lat,
-            Order.site_lng,
-            Order.preferred_date,
-            Order.project_name,
-            Order.note,
-            Order.pod_received_at,
-            Order.created_at,
-            Order.updated_at,
-            SELECT_LINES.label("lines"),
-            col(User.id).label("counterparty_id"),
-            col(User.role).label("counterparty_role"),
-            USER_DISPLAY_NAME.label("counterparty_name"),
-        )
-        .join_from(Order, User, col(User.id) == COUNTERPARTY_ID[party])
-        .where(PARTY_ID[party] == bindparam("user_id"))
-    )
+    return select_columns(
+        Order.id,
+        Order.order_number,
+        Order.status,
+        Order.requester_id,
+        Order.dealer_id,
+        Order.address,
+        Order.pin_code,
+        Order.site_lat,
+        Order.site_lng,
+        Order.preferred_date,
+        Order.project_name,
+        Order.note,
+        col(Order.pod_received_at).is_not(None).label("has_pod"),
+        Order.created_at,
+        Order.updated_at,
+        SELECT_LINES.label("lines"),
+        SELECT_PARTY.where(User.id == COUNTERPARTY_ID[party]).label("counterparty"),
+    ).where(PARTY_ID[party] == bindparam("user_id"))
 
 
 def build_point(lat: float | None, lng: float | None) -> RowDict | None:
@@ -82,51 +88,42 @@ def build_point(lat: float | None, lng: float | None) -> RowDict | None:
 
 def build_summary_fields(row: RowDict, party: Actor) -> RowDict:
     """Convert a row of select_summaries into the fields of an OrderSummary."""
-    has_pod = row["pod_received_at"] is not None
     return {
         **row,
         "site_pin": build_point(row["site_lat"], row["site_lng"]),
-        "counterparty": {
-            "id": row["counterparty_id"],
-            "role": row["counterparty_role"],
-            "display_name": row["counterparty_name"],
-        },
-        "allowed_actions": list_allowed_actions(row["status"], party, has_pod=has_pod),
+        "allowed_actions": list_allowed_actions(row["status"], party, has_pod=row["has_pod"]),
     }
 
 
-def parse_order_number(search: str) -> int | None:
-    match = re.fullmatch(
-        r"(?:order|ऑर्डर)? ?#? ?([0-9]{1,15})", convert_digits_to_ascii(search), re.I
-    )
-    return int(match[1]) if match else None
-
-
-def build_filter_params(query: OrderQuery) -> dict[str, Any]:
-    params: dict[str, Any] = {}
-    if query.status:
-        params["statuses"] = query.status
+def build_filter_params(query: OrderQuery) -> RowDict:
+    params = build_search_params(query.search) if query.search else {}
     if query.project_name or query.without_project:
         params["project_key"] = compute_project_key(query.project_name)
     if query.dispatched_today:
-        params["dispatched_since"] = get_start_of_today()
-    if query.search:
-        escaped_search = re.sub(r"[\\%_]", r"\\\g<0>", query.search)
-        params["search_pattern"] = f"%{escaped_search}%"
-        params["search_number"] = parse_order_number(query.search)
+        params["dispatch_day_start"] = get_start_of_today()
     return params
 
 
-@cache
-def build_page_statement(party: Actor, param_names: frozenset[str]) -> ColumnSelect:
+@lru_cache
+def build_page_statement(
+    party: Actor, statuses: frozenset[OrderStatus], param_names: frozenset[str]
+) -> ColumnSelect:
     conditions = [condition for name, condition in FILTER_CONDITIONS.items() if name in param_names]
+    if statuses:
+        conditions.append(has_status(*statuses))
+    if "search_pattern" in param_names:
+        # Find the page's order numbers first, and read the other columns for those alone.
+        matches = select_columns(Order.order_number).where(
+            PARTY_ID[party] == bindparam("user_id"), build_search_condition(party), *conditions
+        )
+        conditions = [is_in_result(Order.order_number, limit_to_page(matches, Order.order_number))]
     return paginate_newest_first(select_summaries(party).where(*conditions), Order.order_number)
 
 
 async def list_orders(session: AsyncSession, user: UserProfile, query: OrderQuery) -> OrderPage:
     party = get_party(user.role)
     params = build_filter_params(query)
-    statement = build_page_statement(party, frozenset(params))
+    statement = build_page_statement(party, frozenset(query.status), frozenset(params))
     rows, next_cursor = await fetch_page(session, statement, query, user_id=user.id, **params)
     items = [build_summary_fields(row, party) for row in rows]
     return OrderPage.model_validate({"items": items, "next_cursor": next_cursor})

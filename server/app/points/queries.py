@@ -9,10 +9,7 @@ from app.orders.models import Order, OrderLine
 from app.points.models import PointTransaction, Wallet
 from app.points.rules import get_tier_rule
 from app.points.schemas import (
-    TransactionOrder,
     TransactionPage,
-    TransactionPublic,
-    TransactionRedemption,
     WalletPublic,
 )
 from app.redemptions.models import Redemption
@@ -49,12 +46,12 @@ def build_wallet(row: RowDict) -> WalletPublic:
     return WalletPublic(**row, tier=get_tier_rule(row["lifetime_points"]).tier)
 
 
-def build_transaction(row: RowDict) -> TransactionPublic:
-    return TransactionPublic(
+def build_transaction_fields(row: RowDict) -> RowDict:
+    return {
         **row,
-        order=TransactionOrder(**row) if row["order_id"] else None,
-        redemption=TransactionRedemption(**row) if row["redemption_id"] else None,
-    )
+        "order": row if row["order_id"] else None,
+        "redemption": row if row["redemption_id"] else None,
+    }
 
 
 async def get_wallet(session: AsyncSession, user_id: UUID) -> WalletPublic:
@@ -66,4 +63,5 @@ async def list_transactions(
     session: AsyncSession, user_id: UUID, query: PageQuery
 ) -> TransactionPage:
     rows, next_cursor = await fetch_page(session, SELECT_TRANSACTION_PAGE, query, user_id=user_id)
-    return TransactionPage(items=[build_transaction(row) for row in rows], next_cursor=next_cursor)
+    items = [build_transaction_fields(row) for row in rows]
+    return TransactionPage.model_validate({"items": items, "next_cursor": next_cursor})

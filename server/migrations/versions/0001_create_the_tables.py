@@ -192,6 +192,12 @@ def upgrade() -> None:
         sa.Column("preferred_date", sa.Date(), nullable=False),
         sa.Column("project_name", sqlmodel.AutoString(), nullable=True),
         sa.Column("project_key", sqlmodel.AutoString(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.String(),
+            sa.Computed("lower(address || chr(10) || coalesce(project_name, ''))", persisted=True),
+            nullable=True,
+        ),
         sa.Column("note", sqlmodel.AutoString(), nullable=True),
         sa.Column("decline_reason", sqlmodel.AutoString(), nullable=True),
         sa.Column("vehicle_number", sqlmodel.AutoString(), nullable=True),
@@ -229,6 +235,7 @@ def upgrade() -> None:
         "orders",
         ["dealer_id", "order_number"],
         unique=False,
+        postgresql_include=["requester_id", "search_text"],
     )
     op.create_index(
         op.f("ix_orders_dealer_id_status_order_number"),
@@ -241,6 +248,7 @@ def upgrade() -> None:
         "orders",
         ["requester_id", "order_number"],
         unique=False,
+        postgresql_include=["dealer_id", "search_text"],
     )
     op.create_index(
         op.f("ix_orders_requester_id_project_key_order_number"),
@@ -254,6 +262,16 @@ def upgrade() -> None:
         ["requester_id", "status", "order_number"],
         unique=False,
     )
+    for party_column in ("requester_id", "dealer_id"):
+        op.create_index(
+            f"ix_orders_{party_column}_active",
+            "orders",
+            [party_column, "order_number"],
+            postgresql_include=["status"],
+            postgresql_where=sa.text(
+                "status IN ('requested', 'accepted', 'dispatched', 'delivered', 'flagged')"
+            ),
+        )
     op.create_table(
         "projects",
         sa.Column("requester_id", sa.Uuid(), nullable=False),

@@ -18,8 +18,7 @@ from app.core.database import RowDict, add_columns
 from app.core.dependencies import SettingsDep
 from app.core.errors import ApiError, ErrorCode
 from app.core.pagination import Page, PageQuery, fetch_page, paginate_newest_first
-from app.orders.models import Order
-from app.orders.summaries import PARTY_ID
+from app.orders.models import PARTY_ID, Order
 from app.orders.transitions import get_party
 from app.points.models import PointTransaction
 from app.points.queries import get_wallet, list_transactions

@@ -9,7 +9,7 @@ from app.backoffice.rendering import BASE_PATH, redirect_to
 from app.core.errors import InvalidValueError
 from app.core.inputs import INVISIBLE_CHARACTERS, normalize_phone
 from app.orders.models import Order
-from app.orders.summaries import parse_order_number
+from app.orders.search import parse_order_number
 from app.users.models import User
 
 # A longer number is taken for a mistyped phone.
