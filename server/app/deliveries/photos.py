@@ -29,7 +29,9 @@ def reencode_jpeg(content: bytes) -> bytes:
         ImageOps.exif_transpose(image, in_place=True)
         # Pillow would copy the comment and other metadata in `info` to the new file.
         image.info.clear()
-        image.convert("RGB").save(output, "JPEG", quality=JPEG_QUALITY)
+        # convert() copies the pixels even if the mode is unchanged.
+        rgb_image = image if image.mode == "RGB" else image.convert("RGB")
+        rgb_image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
 
 
