@@ -1,5 +1,6 @@
 import { createPermissionHook } from 'expo';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { View } from 'react-native';
 
 export const camera = {
   getPermission: jest.fn(),
@@ -18,5 +19,5 @@ export function CameraView({ ref, onCameraReady }) {
   useImperativeHandle(ref, () => ({ takePictureAsync: camera.takePictureAsync }));
   useEffect(() => reportReady(), []);
 
-  return null;
+  return <View testID="camera" />;
 }

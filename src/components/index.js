@@ -24,6 +24,7 @@ export * from './feedback/Notice';
 export * from './feedback/phoneCall';
 export * from './feedback/QueryPlaceholder';
 export * from './feedback/Sheet';
+export * from './feedback/SheetHost';
 export * from './feedback/Skeleton';
 export * from './feedback/toasts';
 export * from './forms/Field';

@@ -1,16 +1,19 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While mounted, Android's back button calls `onPress` instead of navigating. */
+import { useIsVisible } from '../contexts/VisibilityContext';
+
+/** While the caller is visible, Android's back button calls `onPress` instead of navigating. */
 export function useBackButton(onPress) {
+  const isVisible = useIsVisible();
   const handlePress = useEffectEvent(onPress);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !isVisible) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isVisible]);
 }

@@ -1,8 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { RoleTabs } from './RoleTabs';
+import { renderScreenLayout } from './screenLayout';
+import { SheetHost } from '../components';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
 import { NotificationsScreen } from '../screens/dashboard/Notifications/NotificationsScreen';
@@ -36,10 +37,10 @@ function OrderDetailRoute(props) {
 
 export function MainNavigator() {
   return (
-    <BottomSheetModalProvider>
+    <SheetHost>
       <BackgroundSync />
       <NavigationContainer>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
           <Stack.Screen name="Tabs" component={RoleTabs} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="ProjectList" component={ProjectListScreen} />
@@ -57,6 +58,6 @@ export function MainNavigator() {
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Navigator>
       </NavigationContainer>
-    </BottomSheetModalProvider>
+    </SheetHost>
   );
 }

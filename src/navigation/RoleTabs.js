@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { renderScreenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 import { useCurrentUser } from '../contexts/AccountContext';
 import { useOpenRecord } from '../hooks/useOpenRecord';
@@ -23,6 +24,7 @@ export function RoleTabs() {
     <>
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
         tabBar={(props) => <TabBar {...props} />}
       >
         <Tab.Screen

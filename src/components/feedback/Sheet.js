@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRegisterSheet } from './SheetHost';
+import { useIsVisible } from '../../contexts/VisibilityContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { COLORS, RADII, SPACING } from '../../theme';
 import { AppText } from '../basics/AppText';
@@ -41,13 +43,20 @@ function SheetHandle() {
 export function Sheet({ icon, tone, title, message, closeLabel, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isVisible = useIsVisible();
   const modalRef = useRef(null);
   useBackButton(onClose);
+  useRegisterSheet(isVisible);
 
+  // A push tap can cover the sheet's screen. The sheet then closes, but keeps its input.
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current.present();
-  }, []);
+    if (isVisible) modalRef.current.present();
+    else modalRef.current.close();
+  }, [isVisible]);
+
+  // The library leaves a sheet in its portal when it unmounts before its opening animation starts.
+  useEffect(() => modalRef.current.dismiss, []);
 
   // The closing animation outlasts an unmount, and by its end the owner may show another sheet.
   function handleDismiss() {
@@ -61,6 +70,7 @@ export function Sheet({ icon, tone, title, message, closeLabel, onClose, childre
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      enableDismissOnClose={isVisible}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
       backdropComponent={SheetBackdrop}
@@ -71,7 +81,7 @@ export function Sheet({ icon, tone, title, message, closeLabel, onClose, childre
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
+          aria-hidden={!isVisible}
           style={[styles.content, { paddingBottom: SPACING.sm + insets.bottom }]}
         >
           <View style={styles.heading}>

@@ -4,24 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsVisible } from '../../contexts/VisibilityContext';
 import { COLORS, SPACING } from '../../theme';
 
 /** Tells ScrollContent how much of it the footer covers while the keyboard is open. */
 export const FooterHeightContext = createContext(0);
 
-/**
- * Keeps `children` below the status bar, and `footer` above the keyboard and the home bar.
- *
- * The status bar follows the Screen that mounted last, so a screen that stays mounted beside
- * others, as a tab does, passes `isFocused`.
- */
-export function Screen({ hasHero = false, isFocused = true, footer, children }) {
+/** Keeps `children` below the status bar, and `footer` above the keyboard and the home bar. */
+export function Screen({ hasHero = false, footer, children }) {
+  const isVisible = useIsVisible();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <View style={styles.screen}>
-      {isFocused ? <StatusBar style={hasHero ? 'light' : 'dark'} /> : null}
+      {isVisible ? <StatusBar style={hasHero ? 'light' : 'dark'} /> : null}
       <View style={[{ height: insets.top }, hasHero && styles.heroStatusBar]} />
       <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
       {footer ? (

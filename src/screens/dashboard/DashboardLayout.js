@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -47,7 +47,6 @@ function NotificationBell({ unreadCount }) {
 /** The greeting, bell and drafts that every role's dashboard has. */
 export function DashboardLayout({ query, heroContent, children }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const { name, businessName, role, city } = useCurrentUser();
 
   const hero = (
@@ -69,7 +68,7 @@ export function DashboardLayout({ query, heroContent, children }) {
   );
 
   return (
-    <Screen hasHero isFocused={isFocused}>
+    <Screen hasHero>
       <ConnectionBanner query={query} />
       <ScrollContent hero={hero} onRefresh={query.refetch}>
         <DraftCards />

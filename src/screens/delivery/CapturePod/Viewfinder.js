@@ -10,13 +10,17 @@ import { downsizePhoto } from './downsizePhoto';
 import { styles } from './styles';
 import { MAX_PHOTO_COUNT } from './usePodCapture';
 import { AppText, IconButton, showErrorToast, Touchable } from '../../../components';
+import { useIsVisible } from '../../../contexts/VisibilityContext';
 import { COLORS, GRADIENTS } from '../../../theme';
 
 const MIN_HEIGHT = 256;
 // The height that the verdict, the note and the footer need below the viewfinder.
 const FORM_HEIGHT = 384;
+// The default is the sensor's full size, which Android decodes twice: 50 MB each for 13 megapixels.
+// iOS accepts only its presets, and Android takes the nearest size that the camera has.
+const PICTURE_SIZE = '1920x1080';
 
-function Thumbnails({ photos, onOpenPhoto }) {
+function Thumbnails({ photos, isDisabled, onOpenPhoto }) {
   const { t } = useTranslation();
   return (
     <View style={styles.thumbnails}>
@@ -24,6 +28,7 @@ function Thumbnails({ photos, onOpenPhoto }) {
         <Touchable
           key={takenAt}
           aria-label={t('photos.position', { position: index + 1, total: photos.length })}
+          disabled={isDisabled}
           onPress={() => onOpenPhoto(index)}
         >
           <Image source={{ uri }} alt="" style={styles.thumbnail} />
@@ -33,10 +38,8 @@ function Thumbnails({ photos, onOpenPhoto }) {
   );
 }
 
-/** `onCapture` receives a function that takes a downsized photo and resolves to its URI. */
-export function Viewfinder({ photos, onCapture, onOpenPhoto, onClose }) {
+function Camera({ photos, onCapture, onOpenPhoto, onClose }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const cameraRef = useRef(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -53,9 +56,10 @@ export function Viewfinder({ photos, onCapture, onOpenPhoto, onClose }) {
   const canCapture = isCameraReady && photos.length < MAX_PHOTO_COUNT;
 
   return (
-    <View style={[styles.viewfinder, { height: Math.max(height - FORM_HEIGHT, MIN_HEIGHT) }]}>
+    <>
       <CameraView
         ref={cameraRef}
+        pictureSize={PICTURE_SIZE}
         enableTorch={isTorchOn}
         style={StyleSheet.absoluteFill}
         onCameraReady={() => setIsCameraReady(true)}
@@ -79,7 +83,7 @@ export function Viewfinder({ photos, onCapture, onOpenPhoto, onClose }) {
         />
       </LinearGradient>
       <LinearGradient colors={GRADIENTS.scrimBottom} style={styles.bottomBar}>
-        <Thumbnails photos={photos} onOpenPhoto={onOpenPhoto} />
+        <Thumbnails photos={photos} isDisabled={capture.isPending} onOpenPhoto={onOpenPhoto} />
         <Touchable
           aria-label={t('capturePod.takePhoto')}
           disabled={!canCapture || capture.isPending}
@@ -99,6 +103,21 @@ export function Viewfinder({ photos, onCapture, onOpenPhoto, onClose }) {
           {t('capturePod.photoCount', { taken: photos.length, total: MAX_PHOTO_COUNT })}
         </AppText>
       </LinearGradient>
+    </>
+  );
+}
+
+/**
+ * `onCapture` receives a function that takes a downsized photo and resolves to its URI.
+ *
+ * A covered viewfinder releases the camera. On Android it would not get it back from another one.
+ */
+export function Viewfinder(cameraProps) {
+  const { height } = useWindowDimensions();
+  const isVisible = useIsVisible();
+  return (
+    <View style={[styles.viewfinder, { height: Math.max(height - FORM_HEIGHT, MIN_HEIGHT) }]}>
+      {isVisible ? <Camera {...cameraProps} /> : null}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { RequestCard } from './RequestCard';
@@ -7,10 +6,9 @@ import { useOrderList } from '../../../hooks/useOrders';
 
 export function IncomingRequestsScreen() {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const query = useOrderList({ status: ['requested'] });
   return (
-    <Screen isFocused={isFocused}>
+    <Screen>
       <ScreenHeader title={t('incomingRequests.title')} query={query} />
       <PagedList
         query={query}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -33,13 +32,12 @@ function EmptyTab({ tab }) {
 
 export function OrdersScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const tab = route.params?.tab ?? 'active';
   const query = useOrderList({ status: STATUSES_BY_TAB[tab] });
   const showsDrafts = useDraftEntries().length > 0 && tab === 'active';
 
   return (
-    <Screen isFocused={isFocused}>
+    <Screen>
       <ScreenHeader
         title={t('tabs.orders')}
         query={query}

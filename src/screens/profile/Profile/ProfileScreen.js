@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AppLockRow } from './AppLockRow';
@@ -50,12 +49,11 @@ function ProfileHero() {
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const { city, pinCode } = useCurrentUser();
   const chevron = <Icon name="chevron-right" color={COLORS.text} />;
 
   return (
-    <Screen hasHero isFocused={isFocused}>
+    <Screen hasHero>
       <ConnectionBanner />
       <ScrollContent hero={<ProfileHero />}>
         <DividedCard>

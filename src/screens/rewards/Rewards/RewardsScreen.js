@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { HistoryItem } from './HistoryItem';
@@ -23,7 +22,6 @@ import { COLORS } from '../../../theme';
 
 export function RewardsScreen({ navigation }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const walletQuery = useWallet();
   const historyQuery = useTransactionList();
 
@@ -52,7 +50,7 @@ export function RewardsScreen({ navigation }) {
   );
 
   return (
-    <Screen hasHero isFocused={isFocused}>
+    <Screen hasHero>
       <ConnectionBanner query={walletQuery} />
       <PagedList
         query={historyQuery}
