@@ -68,9 +68,11 @@ export function VerdictCard({ title, tone, sitePin, fix, distanceM, children }) 
           color={color}
         />
         <View style={styles.details}>
-          <AppText variant="heading" color={color} aria-live="polite">
-            {title}
-          </AppText>
+          <View accessible aria-live="polite">
+            <AppText variant="heading" color={color}>
+              {title}
+            </AppText>
+          </View>
           {measuredFix ? (
             <Measurements distanceM={distanceM} accuracyM={measuredFix.accuracyM} limits={limits} />
           ) : null}

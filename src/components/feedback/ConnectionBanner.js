@@ -21,7 +21,7 @@ export function ConnectionBanner({ query }) {
     query?.data && t('connection.lastUpdated', { time: formatDateTime(query.dataUpdatedAt) }),
   );
   return (
-    <View aria-live="polite" style={styles.banner}>
+    <View aria-live="polite" collapsable={false} style={styles.banner}>
       <Icon name="cloud-off-outline" size={20} color={COLORS.textOnNavy} />
       <Caption color={COLORS.textOnNavy} style={styles.message}>
         {message}

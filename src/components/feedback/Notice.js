@@ -10,7 +10,7 @@ export function Notice({ icon, tone = 'primary', title, message, children }) {
   const { color } = TONES[tone];
   return (
     <Card tone={tone}>
-      <View aria-live="polite" style={styles.row}>
+      <View accessible aria-live="polite" style={styles.row}>
         <Icon name={icon} color={color} />
         <View style={styles.texts}>
           {title ? (

@@ -1,13 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../theme';
 import { AppText, Caption } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
 
 export function ErrorText({ message }) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" style={styles.error}>
       <Icon name="alert-circle" size={20} color={COLORS.danger} />
       <AppText color={COLORS.danger} style={styles.errorMessage}>
         {message}

@@ -23,7 +23,7 @@ export function AppLockRow() {
       maxSubtitleLines={0}
       trailing={
         <Switch
-          aria-label={t('appLock.setting')}
+          accessibilityLabel={t('appLock.setting')}
           value={isEnabled}
           disabled={!isAvailable && !isEnabled}
           hitSlop={12}

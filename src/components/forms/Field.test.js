@@ -1,0 +1,12 @@
+import { render } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { Field } from './Field';
+import { flushUpdates } from '../../../jest/interactions';
+
+test('screen readers announce an error', async () => {
+  render(<Field label="Quantity" error="Enter the quantity" />);
+  await flushUpdates();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter the quantity');
+});
