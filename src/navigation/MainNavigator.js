@@ -45,7 +45,12 @@ export function MainNavigator() {
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="ProjectList" component={ProjectListScreen} />
           <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-          <Stack.Screen name="NewRequest" component={NewRequestScreen} />
+          <Stack.Screen
+            name="NewRequest"
+            component={NewRequestScreen}
+            // By default iOS 26 goes back on a swipe from anywhere, which competes with the map.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="FilteredOrders" component={FilteredOrdersScreen} />
           <Stack.Screen name="OrderSearch" component={OrderSearchScreen} />
           <Stack.Screen name="OrderDetail" component={OrderDetailRoute} />

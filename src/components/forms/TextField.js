@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: SIZES.touchTarget,
     padding: 0,
+    includeFontPadding: false,
     outlineWidth: 0,
     outlineStyle: 'solid',
     fontFamily: TEXT_STYLES.input.fontFamily,

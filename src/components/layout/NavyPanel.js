@@ -1,7 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { GRADIENTS, RADII, SPACING } from '../../theme';
+import { COLORS, GRADIENTS, RADII, SPACING } from '../../theme';
+
+const OVERSCROLL_HEIGHT = 1000;
 
 export function NavyPanel({ style, children }) {
   return (
@@ -13,11 +15,25 @@ export function NavyPanel({ style, children }) {
 
 /** The navy top of a screen whose Screen has `hasHero`. */
 export function Hero({ style, children }) {
-  return <NavyPanel style={[styles.hero, style]}>{children}</NavyPanel>;
+  return (
+    <>
+      <View style={styles.overscroll} />
+      <NavyPanel style={[styles.hero, style]}>{children}</NavyPanel>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
   panel: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card },
+  // Fills the gap that opens above the hero when iOS lets the content be pulled down.
+  overscroll: {
+    position: 'absolute',
+    top: -OVERSCROLL_HEIGHT,
+    left: 0,
+    right: 0,
+    height: OVERSCROLL_HEIGHT,
+    backgroundColor: COLORS.headerBackground,
+  },
   hero: {
     borderRadius: 0,
     borderBottomLeftRadius: RADII.header,

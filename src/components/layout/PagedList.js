@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRefreshControl } from './useRefreshControl';
 import { COLORS, SPACING } from '../../theme';
 import { ErrorState, QueryPlaceholder } from '../feedback/QueryPlaceholder';
 
@@ -29,7 +29,7 @@ export function PagedList({
   onRefresh = query.refetch,
 }) {
   const insets = useSafeAreaInsets();
-  const refreshProps = usePullToRefresh(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
@@ -64,7 +64,7 @@ export function PagedList({
       keyboardDismissMode="on-drag"
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      {...refreshProps}
+      refreshControl={refreshControl}
     />
   );
 }

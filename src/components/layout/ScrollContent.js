@@ -1,17 +1,17 @@
 import { use } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FooterHeightContext } from './Screen';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRefreshControl } from './useRefreshControl';
 import { SPACING } from '../../theme';
 
 /** The scrolling body of a Screen. `hero` scrolls with `children`, but has no margin. */
 export function ScrollContent({ ref, hero, onRefresh, children }) {
   const insets = useSafeAreaInsets();
   const footerHeight = use(FooterHeightContext);
-  const refreshProps = usePullToRefresh(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <KeyboardAwareScrollView
@@ -19,7 +19,7 @@ export function ScrollContent({ ref, hero, onRefresh, children }) {
       bottomOffset={footerHeight + SPACING.xxl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
-      refreshControl={onRefresh ? <RefreshControl {...refreshProps} /> : undefined}
+      refreshControl={onRefresh ? refreshControl : undefined}
     >
       {hero}
       <View style={[styles.content, { paddingBottom: SPACING.lg + insets.bottom }]}>

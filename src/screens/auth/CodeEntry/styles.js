@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     height: 58,
     margin: 0,
     padding: 0,
+    includeFontPadding: false,
     borderWidth: 1.5,
     borderBottomWidth: 1.5,
     borderRadius: RADII.field,
