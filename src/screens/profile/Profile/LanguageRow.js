@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { IconTile, ListRow, SegmentedControl, showErrorToast } from '../../../components';
+import { styles } from './styles';
+import { AppText, IconTile, Row, SegmentedControl, showErrorToast } from '../../../components';
 import { useCurrentUser } from '../../../contexts/AccountContext';
 import { useUpdateProfile } from '../../../hooks/useProfile';
 import { LANGUAGES } from '../../../i18n/language';
@@ -21,22 +22,20 @@ export function LanguageRow() {
   }
 
   return (
-    <ListRow
-      leading={
-        <IconTile icon={updateProfile.isPending ? undefined : 'translate'}>
-          <ActivityIndicator color={COLORS.primary} />
-        </IconTile>
-      }
-      title={t('profile.language')}
-      trailing={
-        <SegmentedControl
-          label={t('profile.language')}
-          options={LANGUAGES.map(({ code, name }) => ({ value: code, label: name }))}
-          value={user.language}
-          isInline
-          onChange={changeLanguage}
-        />
-      }
-    />
+    <Row isWrapping>
+      <IconTile icon={updateProfile.isPending ? undefined : 'translate'}>
+        <ActivityIndicator color={COLORS.primary} />
+      </IconTile>
+      <AppText variant="bodyStrong" style={styles.languageTitle}>
+        {t('profile.language')}
+      </AppText>
+      <SegmentedControl
+        label={t('profile.language')}
+        options={LANGUAGES.map(({ code, name }) => ({ value: code, label: name }))}
+        value={user.language}
+        isInline
+        onChange={changeLanguage}
+      />
+    </Row>
   );
 }
