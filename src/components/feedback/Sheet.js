@@ -48,15 +48,14 @@ export function Sheet({ icon, tone, title, message, closeLabel, onClose, childre
   useBackButton(onClose);
   useRegisterSheet(isVisible);
 
-  // A push tap can cover the sheet's screen. The sheet then closes, but keeps its input.
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (isVisible) modalRef.current.present();
-    else modalRef.current.close();
-  }, [isVisible]);
+  useEffect(() => Keyboard.dismiss(), [isVisible]);
 
-  // The library leaves a sheet in its portal when it unmounts before its opening animation starts.
-  useEffect(() => modalRef.current.dismiss, []);
+  useEffect(() => {
+    const { present, dismiss } = modalRef.current;
+    present();
+    // Otherwise a sheet that unmounts before its opening animation starts stays in the portal.
+    return dismiss;
+  }, []);
 
   // The closing animation outlasts an unmount, and by its end the owner may show another sheet.
   function handleDismiss() {
@@ -70,10 +69,10 @@ export function Sheet({ icon, tone, title, message, closeLabel, onClose, childre
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      enableDismissOnClose={isVisible}
+      containerStyle={isVisible ? undefined : styles.hidden}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
-      backdropComponent={SheetBackdrop}
+      backdropComponent={isVisible ? SheetBackdrop : undefined}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
@@ -104,6 +103,8 @@ export function Sheet({ icon, tone, title, message, closeLabel, onClose, childre
 }
 
 const styles = StyleSheet.create({
+  // The sheet of a covered screen is clipped instead of closed, so that it keeps its input.
+  hidden: { height: 0 },
   backdrop: { backgroundColor: COLORS.headerBackground },
   background: {
     borderTopLeftRadius: RADII.header,
