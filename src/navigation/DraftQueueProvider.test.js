@@ -17,7 +17,7 @@ import {
 } from '../../jest/factories';
 import { clearCacheDirectory, listUploadedFiles } from '../../jest/files';
 import { fillRequest, launchWithDispatchedOrder, signOut, takePhotoAt } from '../../jest/flows';
-import { advanceSeconds, pressButton, pressTab, selectOption } from '../../jest/interactions';
+import { advanceSeconds, pressButton, pressTab } from '../../jest/interactions';
 import { goOffline, goOnline, leaveAppFor } from '../../jest/phone';
 
 function acceptOrders() {
