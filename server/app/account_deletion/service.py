@@ -3,7 +3,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.auth.sessions import revoke_all_sessions
 from app.core.clock import get_current_time
-from app.orders.models import PARTY_ID, Actor, Order, OrderAction, OrderStatus
+from app.live_updates.schemas import Resource
+from app.live_updates.service import publish_update
+from app.orders.models import ACTIVE_STATUSES, PARTY_ID, Actor, Order, OrderAction, OrderStatus
 from app.orders.service import apply_transition
 from app.orders.transitions import get_party
 from app.points.service import close_wallet
@@ -21,17 +23,21 @@ ACTIONS_ON_DELETION = {
 }
 
 
-async def resolve_waiting_orders(session: AsyncSession, user: UserProfile) -> None:
+async def resolve_active_orders(session: AsyncSession, user: UserProfile) -> None:
     party = get_party(user.role)
     action_by_status = ACTIONS_ON_DELETION[party]
     orders = await session.exec(
         select(Order)
-        .where(PARTY_ID[party] == user.id, col(Order.status).in_(list(action_by_status)))
+        .where(PARTY_ID[party] == user.id, col(Order.status).in_(ACTIVE_STATUSES))
         .order_by(col(Order.id))
         .with_for_update(key_share=True)
     )
     for order in orders.all():
-        await apply_transition(session, order, Actor.SYSTEM, action_by_status[order.status])
+        if action := action_by_status.get(order.status):
+            await apply_transition(session, order, Actor.SYSTEM, action)
+        else:
+            # The other party's open screen still shows the name and phone.
+            await publish_update(session, list(order.get_party_ids().values()), Resource.ORDERS)
 
 
 async def delete_account(session: AsyncSession, profile: UserProfile) -> None:
@@ -39,6 +45,6 @@ async def delete_account(session: AsyncSession, profile: UserProfile) -> None:
     user = await lock_user(session, profile.id)
     user.phone = user.name = user.business_name = None
     user.deleted_at = get_current_time()
-    await resolve_waiting_orders(session, profile)
+    await resolve_active_orders(session, profile)
     await close_wallet(session, profile.id)
     await revoke_all_sessions(session, profile)

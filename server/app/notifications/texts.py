@@ -62,7 +62,7 @@ ENGLISH_TEMPLATES = {
 
 HINDI_TEMPLATES = {
     NotificationType.ORDER_REQUESTED: (
-        "नया ऑर्डर {order_number}",
+        "नई रिक्वेस्ट: ऑर्डर {order_number}",
         "{name} को {quantity} माल चाहिए। मंज़ूर करें या मना करें।",
     ),
     NotificationType.ORDER_ACCEPTED: (
@@ -90,8 +90,8 @@ HINDI_TEMPLATES = {
         "{name} के साथ आपका ऑर्डर पूरा हो गया।",
     ),
     NotificationType.ORDER_CANCELLED: (
-        "ऑर्डर {order_number} रद्द हुआ",
-        "{name} के साथ आपका ऑर्डर रद्द हो गया।",
+        "ऑर्डर {order_number} कैंसल हुआ",
+        "{name} के साथ आपका ऑर्डर कैंसल हो गया।",
     ),
     NotificationType.POINTS_AWARDED: (
         "पॉइंट मिले: {points}",
@@ -111,7 +111,7 @@ HINDI_TEMPLATES = {
     ),
     NotificationType.REDEMPTION_FAILED: (
         "इनाम नहीं भेजा जा सका",
-        "₹{rupees} का {kind} नहीं हो पाया। पॉइंट आपके बैलेंस में वापस आ गए हैं।",
+        "₹{rupees} का {kind} नहीं भेजा जा सका। पॉइंट आपके बैलेंस में वापस आ गए हैं।",
     ),
 }
 
@@ -130,7 +130,8 @@ TERMS: dict[Language, dict[str, str]] = {
         RedemptionKind.BANK_TRANSFER: "bank transfer",
     },
     Language.HI: {
-        "deleted_user": "हटाया गया यूज़र",
+        # Oblique case: every template puts a postposition after the name.
+        "deleted_user": "हटाए गए अकाउंट",
         "kg": "किलो",
         Tier.BRONZE: "ब्रॉन्ज़",
         Tier.SILVER: "सिल्वर",

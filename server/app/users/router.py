@@ -6,7 +6,16 @@ from app.auth.dependencies import CurrentCaller, CurrentRequester, CurrentUser
 from app.core.dependencies import SessionDep, SettingsDep
 from app.points.service import open_wallet
 from app.users import dealers, service
-from app.users.schemas import DealerPage, DealerQuery, UserCreate, UserProfile, UserUpdate
+from app.users.pin_code_areas import find_pin_code_area
+from app.users.schemas import (
+    DealerPage,
+    DealerQuery,
+    PinCodeArea,
+    PinCodeQuery,
+    UserCreate,
+    UserProfile,
+    UserUpdate,
+)
 
 router = APIRouter(tags=["users"])
 
@@ -36,3 +45,11 @@ async def list_dealers(
 ) -> DealerPage:
     """Dealers in the district of `pinCode` (by default the caller's), same PIN code first."""
     return await dealers.list_dealers(session, query.pin_code or user.pin_code, query)
+
+
+@router.get("/pin-code-area")
+async def get_pin_code_area(
+    user: CurrentRequester, query: Annotated[PinCodeQuery, Query()]
+) -> PinCodeArea:
+    """Where `pinCode` (by default the caller's) lies, so that a map can start there."""
+    return find_pin_code_area(query.pin_code or user.pin_code)

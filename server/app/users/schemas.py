@@ -3,7 +3,7 @@ from uuid import UUID
 
 from app.core.inputs import Name, OptionalName, PinCode
 from app.core.pagination import Page, PageQuery
-from app.core.schemas import RequestModel, ResponseModel
+from app.core.schemas import GeoPoint, RequestModel, ResponseModel
 from app.users.models import Language, Role
 
 
@@ -37,6 +37,14 @@ class UserProfile(ResponseModel):
     language: Language
     is_verified: bool
     created_at: datetime
+
+
+class PinCodeQuery(RequestModel):
+    pin_code: PinCode | None = None
+
+
+class PinCodeArea(ResponseModel):
+    center: GeoPoint | None
 
 
 class DealerQuery(PageQuery):

@@ -72,6 +72,16 @@ async def test_completion_also_updates_the_wallet(socket_client, create_order, m
         assert await receive_resources(socket) == ["notifications", "orders", "wallet"]
 
 
+async def test_account_deletion_updates_the_other_party(
+    socket_client, create_order, mistri, dealer
+):
+    await create_order("delivered")
+    async with open_socket(socket_client, dealer) as socket:
+        await mistri.delete("/me")
+
+        assert await receive_resources(socket) == ["orders"]
+
+
 async def test_user_receives_only_their_own_updates(socket_client, create_order, architect):
     async with open_socket(socket_client, architect) as socket:
         await create_order()

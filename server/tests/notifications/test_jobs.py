@@ -46,7 +46,7 @@ async def test_push_uses_the_language_at_send_time(order, dealer, job_context):
 
     [message] = await collect_pushes(job_context)
 
-    assert message.title == f"नया ऑर्डर {order['orderNumber']}"
+    assert message.title == f"नई रिक्वेस्ट: ऑर्डर {order['orderNumber']}"
 
 
 async def test_concurrent_workers_push_once(job_context, clock):

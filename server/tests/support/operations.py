@@ -52,6 +52,7 @@ PUBLIC_OPERATIONS = {
 }
 REQUESTER_OPERATIONS = {
     "GET /dealers",
+    "GET /pin-code-area",
     "GET /projects",
     "GET /projects/totals",
     "POST /orders",
