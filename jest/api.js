@@ -44,6 +44,7 @@ export function serveAccount({ user = MISTRI, dashboard, orders = [] } = {}) {
   api.onGet('/program-rules').reply(200, PROGRAM_RULES);
   api.onGet('/products').reply(200, PRODUCTS);
   api.onGet('/dealers').reply(200, createPage([LISTED_DEALER]));
+  api.onGet('/pin-code-area').reply(200, { center: null });
   api.onGet('/projects').reply(200, createPage([]));
   api.onGet('/wallet/transactions').reply(200, createPage([]));
   api.onGet('/redemptions/allowance').reply(200, { remainingToday: 3 });

@@ -1,7 +1,7 @@
 // Steps through the screens that several test files share.
 import { launchSignedIn } from './app';
 import { createDispatchedOrder, DEALER } from './factories';
-import { fillField, pressButton, pressTab, selectOption } from './interactions';
+import { advanceSeconds, fillField, pressButton, pressTab, selectOption } from './interactions';
 import { emitFix } from './phone';
 
 export async function completeSteelStep() {
@@ -23,6 +23,12 @@ export async function fillRequest() {
   await completeSteelStep();
   await completeSiteStep();
   await selectOption('Gupta Steel');
+}
+
+/** Send ignores a tap that follows the previous one at once. */
+export async function sendRequest() {
+  await advanceSeconds(1);
+  await pressButton('Send request');
 }
 
 export function launchWithDispatchedOrder() {

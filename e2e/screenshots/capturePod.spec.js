@@ -46,3 +46,14 @@ test('photo review and upload', async ({ app, page, dealer, t, saveScreenshot })
   await app.tapButton(t('capturePod.submit'));
   await saveScreenshot('pod-uploading');
 });
+
+test('failed upload', async ({ app, page, dealer, t, saveScreenshot }) => {
+  await page.route('**/pods/*/photos', (route) => route.abort());
+  await app.openApp(dealer);
+  await app.tapButton(t('dashboard.capture'));
+  await app.tapShutter(t('capturePod.takePhoto'));
+  await app.tapButton(t('capturePod.submit'));
+  await app.getButton(t('common.retry')).waitFor();
+  await app.tapButton(t('common.back'));
+  await saveScreenshot('pod-upload-failed');
+});

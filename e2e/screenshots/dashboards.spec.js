@@ -7,6 +7,8 @@ test('mistri', async ({ app, t, openAsDemoUser, saveScreenshot }) => {
   await openAsDemoUser('mistri');
   await app.getButton(t('newRequest.title')).waitFor();
   await saveScreenshot('dashboard-mistri');
+  await app.tapRow(t('dashboard.counts.requested'));
+  await saveScreenshot('orders-filtered');
 });
 
 test('notifications', async ({ app, mistri, dealer, t, saveScreenshot }) => {
@@ -28,11 +30,14 @@ test('architect', async ({ app, t, openAsDemoUser, saveScreenshot }) => {
 
 test('dealer', async ({ app, t, openAsDemoUser, saveScreenshot }) => {
   await openAsDemoUser('dealer');
-  await app.getText(t('dashboard.toDispatch')).waitFor();
+  await app.getText(t('dashboard.work.accepted')).waitFor();
   await saveScreenshot('dashboard-dealer');
   await saveScreenshot('dashboard-dealer-full', FULL_LENGTH);
   await app.tapButton(t('orderActions.dispatch.label'));
   await saveScreenshot('sheet-dispatch');
+  await app.tapButton(t('common.goBack'));
+  await app.tapRow(t('dashboard.work.dispatched'));
+  await saveScreenshot('work-list');
 });
 
 test('dealer without orders', async ({ app, dealer, t, saveScreenshot }) => {
@@ -51,6 +56,13 @@ test('loading', async ({ app, page, mistri, t, saveScreenshot }) => {
   await app.openApp(mistri);
   await app.getButton(t('notifications.title')).waitFor();
   await saveScreenshot('dashboard-loading');
+});
+
+test('account not loaded', async ({ app, page, mistri, t, saveScreenshot }) => {
+  await page.route('**/me', (route) => route.abort());
+  await app.openApp(mistri);
+  await app.getButton(t('common.retry')).waitFor();
+  await saveScreenshot('auth-account-error');
 });
 
 test('error', async ({ app, page, dealer, t, saveScreenshot }) => {

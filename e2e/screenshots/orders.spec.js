@@ -75,6 +75,10 @@ test('drafts', async ({ app, mistri, dealer, t, saveScreenshot }) => {
   await app.tapTab(t('tabs.home'));
   await app.tapButton(t('newRequest.title'));
   await app.tapRow('Kidwai Nagar');
+  await app.tapButton(t('common.back'));
+  await app.fillField(t('fields.address'), 'Plot 15, K Block, Kidwai Nagar');
+  await saveScreenshot('request-site-changed');
+  await app.tapButton(t('newRequest.submit.site'));
   await app.tapButton(t('newRequest.submit.dealer'));
   await saveScreenshot('offline-draft-saved');
   await app.page.waitForTimeout(3000);

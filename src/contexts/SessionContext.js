@@ -48,11 +48,14 @@ export function SessionProvider({ children }) {
     [secureStore],
   );
 
-  const endSession = useCallback(async () => {
-    setSession({ token: null, isRestored: false });
-    await secureStore.deleteItemAsync(TOKEN_KEY);
-    await clearCachedData();
-  }, [secureStore]);
+  const endSession = useCallback(
+    async ({ wasRevoked = false } = {}) => {
+      setSession({ token: null, wasRevoked });
+      await secureStore.deleteItemAsync(TOKEN_KEY);
+      await clearCachedData();
+    },
+    [secureStore],
+  );
 
   useEffect(() => {
     restoreToken(secureStore)
@@ -63,7 +66,8 @@ export function SessionProvider({ children }) {
 
   // A layout effect runs before the children's effects, which send the first requests.
   useLayoutEffect(() => {
-    setCredentials(session?.token ? { token: session.token, onUnauthorized: endSession } : null);
+    const onUnauthorized = () => endSession({ wasRevoked: true });
+    setCredentials(session?.token ? { token: session.token, onUnauthorized } : null);
   }, [session, endSession]);
 
   const value = useMemo(
@@ -74,7 +78,10 @@ export function SessionProvider({ children }) {
   return session ? <SessionContext value={value}>{children}</SessionContext> : null;
 }
 
-/** `isRestored` is true when the token comes from storage rather than from a code just entered. */
+/**
+ * `isRestored` is true when the token comes from storage rather than from a code just entered.
+ * `wasRevoked` is true after a 401 has ended the session.
+ */
 export function useSession() {
   return use(SessionContext);
 }

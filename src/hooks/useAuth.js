@@ -22,5 +22,5 @@ export function useVerifyCode() {
 /** Ends the session on this phone even when the server cannot be reached. */
 export function useSignOut() {
   const { endSession } = useSession();
-  return useMutation({ mutationFn: revokeSession, onSettled: endSession });
+  return useMutation({ mutationFn: revokeSession, onSettled: () => endSession() });
 }

@@ -1,12 +1,14 @@
-import { useDealerList } from './useDealers';
-import { AWAITING_PROOF_FILTERS, useOrderList, useRecentOrders } from './useOrders';
+import { ACTIVE_ORDER_FILTERS } from './orderCache';
+import { useDealerList } from './useCatalog';
+import { useOrderList, useRecentOrders, useWorkList } from './useOrders';
 import { useCurrentUser } from '../contexts/AccountContext';
 
-/** Keeps the lists that New Request and Capture POD need without a network in the cache. */
+/** Keeps the lists that Orders, New Request and Capture POD need offline in the cache. */
 export function useOfflinePrefetch() {
   const { role, pinCode } = useCurrentUser();
   const isDealer = role === 'dealer';
-  useOrderList(AWAITING_PROOF_FILTERS, { enabled: isDealer });
+  useOrderList(ACTIVE_ORDER_FILTERS);
+  useWorkList('dispatched', { enabled: isDealer });
   useDealerList(pinCode, { enabled: !isDealer });
   useRecentOrders({ enabled: !isDealer });
 }

@@ -1,30 +1,36 @@
 import { onlineManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import sortBy from 'lodash/sortBy';
 
+import { buildInitialListOptions, storeChangedOrder } from './orderCache';
 import { invalidateResources, queryKeys } from './queryKeys';
 import { usePagedQuery } from './usePagedQuery';
 import { useDraftQueue } from '../contexts/DraftQueueContext';
 import { isRefusal } from '../drafts/DraftQueue';
 import { applyOrderAction, createOrder, getOrder, listOrders } from '../services/orderService';
 
-/** Selects a dealer's dispatched orders in one page, so that all of them are cached offline. */
-export const AWAITING_PROOF_FILTERS = { status: ['dispatched'], limit: 100 };
-
-/** Caches an order that the server has just returned, and refetches whatever shows it. */
-export function storeChangedOrder(queryClient, order) {
-  queryClient.setQueryData(queryKeys.order(order.id), order);
-  invalidateResources(queryClient, ['orders', 'wallet']);
-}
+const MAX_PAGE_SIZE = 100;
 
 export function useOrderList(filters, options) {
+  const queryClient = useQueryClient();
   return usePagedQuery({
     queryKey: queryKeys.orderList(filters),
     fetchPage: (cursor) => listOrders(filters, cursor),
-    meta: {
-      isRequiredOffline: filters === AWAITING_PROOF_FILTERS,
-      isTemporary: 'search' in filters,
-    },
+    meta: { isTemporary: 'search' in filters },
+    ...buildInitialListOptions(queryClient, filters.status),
     ...options,
   });
+}
+
+/**
+ * A dealer's accepted or dispatched orders, earliest preferred date first. One large page
+ * normally holds them all, so all are sorted and all are cached for offline use.
+ */
+export function useWorkList(status, options) {
+  const query = useOrderList(
+    { status: [status], limit: MAX_PAGE_SIZE },
+    { meta: { isRequiredOffline: true }, ...options },
+  );
+  return { ...query, data: query.data && sortBy(query.data, ['preferredDate', 'orderNumber']) };
 }
 
 export function useRecentOrders(options) {

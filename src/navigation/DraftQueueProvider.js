@@ -7,7 +7,7 @@ import { useCurrentUser } from '../contexts/AccountContext';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { DraftQueueContext } from '../contexts/DraftQueueContext';
 import { DraftQueue } from '../drafts/DraftQueue';
-import { storeChangedOrder } from '../hooks/useOrders';
+import { storeChangedOrder } from '../hooks/orderCache';
 
 function handleSentDraft(order, draft) {
   storeChangedOrder(queryClient, order);

@@ -16,7 +16,13 @@ import {
   createOrder,
 } from '../../jest/factories';
 import { clearCacheDirectory, listUploadedFiles } from '../../jest/files';
-import { fillRequest, launchWithDispatchedOrder, signOut, takePhotoAt } from '../../jest/flows';
+import {
+  fillRequest,
+  launchWithDispatchedOrder,
+  sendRequest,
+  signOut,
+  takePhotoAt,
+} from '../../jest/flows';
 import { advanceSeconds, pressButton, pressTab } from '../../jest/interactions';
 import { goOffline, goOnline, leaveAppFor } from '../../jest/phone';
 
@@ -36,7 +42,7 @@ describe('a request made after an offline cold start', () => {
     await goOffline();
     await restartApp();
     await fillRequest();
-    await pressButton('Send request');
+    await sendRequest();
   });
 
   test('waits in Orders as a draft', () => {
@@ -82,7 +88,7 @@ describe('a request made after an offline cold start', () => {
       acceptOrders();
 
       await pressButton('Edit');
-      await pressButton('Send request');
+      await sendRequest();
       await pressButton('Back');
 
       expect(listRequestBodies('post', '/orders')[1].preferredDate).toBe('2027-03-13');
@@ -99,7 +105,7 @@ describe('a request made online', () => {
 
   test('whose response is lost is repeated unchanged, even after its preferred date', async () => {
     api.onPost('/orders').timeout();
-    await pressButton('Send request');
+    await sendRequest();
     await advanceSeconds(7);
     acceptOrders();
 
@@ -113,7 +119,7 @@ describe('a request made online', () => {
   describe('that gets a 401 before another user signs in', () => {
     beforeEach(async () => {
       api.onPost('/orders').reply(401, createError('unauthorized'));
-      await pressButton('Send request');
+      await sendRequest();
       acceptOrders();
       api.resetHistory();
       serveAccount({ user: ARCHITECT });
@@ -197,6 +203,15 @@ describe('a POD made after an offline cold start', () => {
     await pressButton('Retry');
 
     expect(screen.getByText('Proof sent for order 1001')).toBeOnTheScreen();
+  });
+
+  test('offers no Edit when its order has changed', async () => {
+    api.onPost('/pods/order-1').reply(409, createError('order_changed'));
+
+    await goOnline();
+
+    expect(screen.getByText(/This order changed/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
   });
 
   test('uploads its photo again after Edit when the server has lost it', async () => {

@@ -9,6 +9,7 @@ import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
 import { NotificationsScreen } from '../screens/dashboard/Notifications/NotificationsScreen';
 import { ProjectDetailScreen } from '../screens/dashboard/ProjectDetail/ProjectDetailScreen';
 import { ProjectListScreen } from '../screens/dashboard/ProjectList/ProjectListScreen';
+import { WorkListScreen } from '../screens/dashboard/WorkList/WorkListScreen';
 import { CapturePodScreen } from '../screens/delivery/CapturePod/CapturePodScreen';
 import { FilteredOrdersScreen } from '../screens/orders/FilteredOrders/FilteredOrdersScreen';
 import { NewRequestScreen } from '../screens/orders/NewRequest/NewRequestScreen';
@@ -43,6 +44,7 @@ export function MainNavigator() {
         <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
           <Stack.Screen name="Tabs" component={RoleTabs} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
+          <Stack.Screen name="WorkList" component={WorkListScreen} />
           <Stack.Screen name="ProjectList" component={ProjectListScreen} />
           <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
           <Stack.Screen

@@ -46,8 +46,7 @@ test('a dispatched order that was never opened can be captured after an offline 
   await restartApp();
 
   await pressButton('Awaiting proof');
-  await pressButton(/Order 1001/);
-  await pressButton('Capture proof of delivery');
+  await pressButton('Capture');
 
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
 });

@@ -1,5 +1,8 @@
 import { apiClient } from './apiClient';
 
+// Sign-out proceeds without the server's answer, so the wait for it is short.
+const REVOKE_TIMEOUT_MS = 4000;
+
 /**
  * Succeeds also when a code was sent moments ago, because that code is still valid.
  * @returns {Promise<import('./schema').CodeRequestResult>}
@@ -22,5 +25,5 @@ export async function verifySignInCode({ phone, code }) {
 }
 
 export async function revokeSession() {
-  await apiClient.post('/auth/logout');
+  await apiClient.post('/auth/logout', undefined, { timeout: REVOKE_TIMEOUT_MS });
 }

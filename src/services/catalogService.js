@@ -17,3 +17,9 @@ export async function listDealers(pinCode, cursor) {
   const response = await apiClient.get('/dealers', { params: { pinCode, cursor } });
   return response.data;
 }
+
+/** @returns {Promise<import('./schema').PinCodeArea>} */
+export async function getPinCodeArea(pinCode) {
+  const response = await apiClient.get('/pin-code-area', { params: { pinCode } });
+  return response.data;
+}

@@ -59,7 +59,7 @@ export function formatTimestampDay(timestamp) {
 }
 
 export function formatDateTime(timestamp) {
-  return `${formatTimestampDay(timestamp)}, ${format(convertToIndiaTime(timestamp), 'h:mm aaa')}`;
+  return `${formatTimestampDay(timestamp)}, ${format(convertToIndiaTime(timestamp), 'h:mm\u00A0aaa')}`;
 }
 
 export function formatMonth(timestamp) {

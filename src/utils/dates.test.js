@@ -41,7 +41,7 @@ test('Hindi spells out the month', async () => {
 });
 
 test('a timestamp reads as the time in India', () => {
-  expect(formatDateTime('2027-08-17T18:45:00Z')).toBe('Today, 12:15 am');
+  expect(formatDateTime('2027-08-17T18:45:00Z')).toBe('Today, 12:15\u00A0am');
 });
 
 test('a month starts at midnight in India', () => {

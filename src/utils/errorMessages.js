@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
 /** Translates a field error of the server or of a form's own validation. */
-export function getFieldErrorMessage({ code, limit }) {
-  return t([`fieldErrors.${code}`, 'fieldErrors.invalid'], { limit });
+export function getFieldErrorMessage({ code, ...values }) {
+  return t([`fieldErrors.${code}`, 'fieldErrors.invalid'], values);
 }
 
 /** Translates an ApiError, or a stored refusal, into the cause that the user reads. */

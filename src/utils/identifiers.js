@@ -43,7 +43,7 @@ export function parseAccountNumber(text) {
 export function formatPhone(phone) {
   return phone
     .replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2')
-    .replace(/^1800(\d{3})(\d+)$/, '1800 $1 $2');
+    .replace(/^1800(\d{3})(\d+)$/, '1800\u00A0$1\u00A0$2');
 }
 
 export function maskAccountNumber(accountNumber) {

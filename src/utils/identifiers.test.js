@@ -32,7 +32,7 @@ test('a phone number is shown in two groups of five digits', () => {
 });
 
 test('a toll-free number is shown in three groups', () => {
-  expect(formatPhone('18002345678')).toBe('1800 234 5678');
+  expect(formatPhone('18002345678')).toBe('1800\u00A0234\u00A05678');
 });
 
 test('a masked account number shows its last four digits', () => {

@@ -33,6 +33,9 @@ export function getReaderSide(order) {
 
 /** Says who must act next. */
 export function describeNextStep(order) {
+  if (order.status === 'flagged' && order.allowedActions.includes('submit_pod')) {
+    return t('orders.nextStep.latePod');
+  }
   return t(`orders.nextStep.${getReaderSide(order)}.${order.status}`);
 }
 

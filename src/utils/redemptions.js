@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+
 export const REWARD_ICONS = {
   recharge: 'cellphone',
   voucher: 'gift-outline',
@@ -21,4 +23,15 @@ export const REDEMPTION_STATES = {
 /** @returns {keyof REDEMPTION_STATES} The status, or 'held' while an operator must release it. */
 export function getRedemptionState({ status, requiresReview }) {
   return status === 'pending' && requiresReview ? 'held' : status;
+}
+
+/** Compares a request body with a stored redemption, whose account number is masked. */
+export function isSameRedemption(first, second) {
+  const extractTerms = ({ kind, points, details }) => ({
+    kind,
+    points,
+    ...details,
+    accountNumber: details.accountNumber?.slice(-4),
+  });
+  return isEqual(extractTerms(first), extractTerms(second));
 }

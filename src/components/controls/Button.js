@@ -14,7 +14,7 @@ const VARIANTS = {
   disabled: { color: COLORS.textMuted, backgroundColor: COLORS.border },
 };
 
-/** While `isLoading`, the button shows a spinner and ignores taps. */
+/** While `isLoading`, the button shows a spinner and ignores taps. `isInert` ignores them too. */
 export function Button({
   label,
   icon,
@@ -22,6 +22,7 @@ export function Button({
   isCompact = false,
   isLoading = false,
   isDisabled = false,
+  isInert = false,
   style,
   onPress,
 }) {
@@ -30,7 +31,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isInert}
       style={[styles.button, variantStyle, isCompact && styles.compact, style]}
       onPress={() => onPress()}
     >

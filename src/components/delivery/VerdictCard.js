@@ -86,6 +86,11 @@ export function VerdictCard({ title, tone, sitePin, fix, distanceM, children }) 
 const styles = StyleSheet.create({
   card: { paddingLeft: SPACING.xs, paddingVertical: SPACING.sm },
   details: { flex: 1, gap: 2 },
-  measurement: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  measurementLabel: { flex: 1 },
+  measurement: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+  },
+  measurementLabel: { flexGrow: 1 },
 });

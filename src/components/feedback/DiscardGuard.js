@@ -11,16 +11,21 @@ const SAVED_ACTION_TYPES = ['REPLACE', 'POP_TO'];
 /**
  * Asks before going back discards unsaved input. With `onStepBack`, going back calls that instead.
  * A form that has saved leaves with `navigation.replace` or `popTo`, which are not held up.
+ * While `isSubmitting`, going back does nothing, because the request cannot be recalled.
  */
-export function DiscardGuard({ hasUnsavedInput, message, onStepBack }) {
+export function DiscardGuard({ hasUnsavedInput, isSubmitting = false, message, onStepBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState(null);
 
+  function handleLeave(action) {
+    if (onStepBack && BACK_ACTION_TYPES.includes(action.type)) onStepBack();
+    else setPendingAction(action);
+  }
+
   usePreventRemove(hasUnsavedInput || Boolean(onStepBack), ({ data: { action } }) => {
     if (SAVED_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
-    else if (onStepBack && BACK_ACTION_TYPES.includes(action.type)) onStepBack();
-    else setPendingAction(action);
+    else if (!isSubmitting) handleLeave(action);
   });
 
   if (!pendingAction) return null;

@@ -1,9 +1,10 @@
-import { useEffect } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { COLORS, SPACING } from '../../theme';
 import { AppText, Caption } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
+import { ScrollToViewContext } from '../layout/ScrollContent';
 
 export function ErrorText({ message }) {
   useEffect(() => {
@@ -21,10 +22,18 @@ export function ErrorText({ message }) {
   );
 }
 
-/** Puts a label above a control, and its error or hint below. */
+/** Puts a label above a control, and its error or hint below. A new error scrolls into view. */
 export function Field({ label, error, hint, style, children }) {
+  const scrollToView = use(ScrollToViewContext);
+  const viewRef = useRef(null);
+  const isInvalid = Boolean(error);
+
+  useEffect(() => {
+    if (isInvalid) scrollToView?.(viewRef.current);
+  }, [isInvalid, scrollToView]);
+
   return (
-    <View style={[styles.field, style]}>
+    <View ref={viewRef} style={[styles.field, style]}>
       <AppText variant="label">{label}</AppText>
       {children}
       <ErrorText message={error} />

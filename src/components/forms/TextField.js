@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Field } from './Field';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { COLORS, MAX_FONT_SCALE, RADII, SIZES, SPACING, TEXT_STYLES } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
@@ -20,6 +21,7 @@ export function TextField({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const isNarrow = useIsNarrow();
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       <View style={styles.row}>
@@ -39,8 +41,9 @@ export function TextField({
             {...inputProps}
           />
         </View>
-        {accessory}
+        {isNarrow ? null : accessory}
       </View>
+      {isNarrow && accessory ? <View style={styles.row}>{accessory}</View> : null}
     </Field>
   );
 }

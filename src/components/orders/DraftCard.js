@@ -57,7 +57,8 @@ function DraftRemedyButton({ draft, status }) {
 
   if (status === 'failed')
     return <Button isCompact label={t('common.retry')} onPress={draftQueue.retryDrafts} />;
-  return status === 'refused' ? (
+  // No edit helps a POD whose order has moved on.
+  return status === 'refused' && draft.refusal.code !== 'order_changed' ? (
     <Button isCompact label={t('common.edit')} onPress={editDraft} />
   ) : null;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OrderActionSheet } from './OrderActionSheet';
@@ -14,6 +14,12 @@ export function OrderActionButton({ order, action, ...buttonProps }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const mutation = useOrderAction();
+
+  // When the other party changes the order, this button unmounts and takes its open sheet along.
+  const explainClosedSheet = useEffectEvent(() => {
+    if (isSheetOpen && mutation.isIdle) showErrorToast(t('errors.order_changed'));
+  });
+  useEffect(() => () => explainClosedSheet(), []);
 
   async function applyAction(body) {
     try {

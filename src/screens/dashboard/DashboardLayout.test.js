@@ -79,7 +79,11 @@ test.each([
 });
 
 describe('an order to dispatch', () => {
-  const order = createIncomingOrder({ status: 'accepted', preferredDate: '2027-03-07' });
+  const order = createIncomingOrder({
+    status: 'accepted',
+    allowedActions: ['dispatch'],
+    preferredDate: '2027-03-07',
+  });
 
   beforeEach(() => launchSignedIn({ user: DEALER, dashboard: { toDispatch: [order] } }));
 

@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Caption, Touchable } from '../../components';
-import { COLORS, RADII, SHADOWS, SPACING } from '../../theme';
+import { Caption, FittedText, Touchable } from '../../components';
+import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../../theme';
+
+// At a larger scale, a word such as "Dispatched" is wider than a third of a small screen.
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 /** @param {{figures: {value: string, label: string, onPress?: () => void}[]}} props */
 export function FigureRow({ figures, isOnNavy = false }) {
@@ -16,14 +19,18 @@ export function FigureRow({ figures, isOnNavy = false }) {
             style={[styles.figure, index > 0 && { borderLeftWidth: 1, borderLeftColor }]}
             onPress={onPress}
           >
-            <AppText
+            <FittedText
               variant={isOnNavy ? 'headline' : 'title'}
               color={isOnNavy ? COLORS.accent : COLORS.text}
               align="center"
             >
               {value}
-            </AppText>
-            <Caption color={isOnNavy ? COLORS.textMutedOnNavy : COLORS.textMuted} align="center">
+            </FittedText>
+            <Caption
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              color={isOnNavy ? COLORS.textMutedOnNavy : COLORS.textMuted}
+              align="center"
+            >
               {label}
             </Caption>
           </Container>
@@ -37,5 +44,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: SPACING.md, borderRadius: RADII.card },
   raised: { ...SHADOWS.card, backgroundColor: COLORS.surface },
   onNavy: { backgroundColor: COLORS.surfaceOnNavy },
-  figure: { flex: 1, minHeight: 48, paddingHorizontal: SPACING.xs },
+  figure: { flex: 1, minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.xs },
 });

@@ -8,11 +8,13 @@ import {
   Button,
   ConnectionBanner,
   FormTextField,
+  Notice,
   Screen,
   ScrollContent,
   SubmitButton,
   useForm,
 } from '../../../components';
+import { useSession } from '../../../contexts/SessionContext';
 import { useRequestCode } from '../../../hooks/useAuth';
 import { LANGUAGES, saveLanguage } from '../../../i18n/language';
 import { COLORS } from '../../../theme';
@@ -24,6 +26,7 @@ const validationSchema = object({ phone: phoneSchema });
 
 export function PhoneEntryScreen({ navigation }) {
   const { t, i18n } = useTranslation();
+  const { wasRevoked } = useSession();
   const requestCode = useRequestCode();
   const otherLanguage = LANGUAGES.find(({ code }) => code !== i18n.language);
 
@@ -46,6 +49,7 @@ export function PhoneEntryScreen({ navigation }) {
             </AppText>
             <AppText color={COLORS.textMuted}>{t('signIn.phoneMessage')}</AppText>
           </View>
+          {wasRevoked ? <Notice icon="logout" message={t('errors.unauthorized')} /> : null}
           <FormTextField
             name="phone"
             label={t('fields.phone')}

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, NoOrdersState, Notice, WalletSummary } from '../../../components';
 import { useDashboard } from '../../../hooks/useDashboard';
-import { AWAITING_PROOF_FILTERS } from '../../../hooks/useOrders';
 import { formatNumber } from '../../../utils/numbers';
 import { DashboardLayout } from '../DashboardLayout';
 import { EarningGuide } from '../EarningGuide';
 import { FigureRow } from '../FigureRow';
 import { FlaggedOrdersLink } from '../StatusLink';
-import { AwaitingProofRow, ToDispatchRow, WorkSection } from './WorkSection';
+import { WorkSection } from './WorkSection';
 
 /** Shows a dash until the count is loaded. */
 function formatCount(count) {
@@ -19,15 +18,6 @@ function formatCount(count) {
 function DealerFigures({ dashboard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-
-  function createListFigure(count, label, filters) {
-    return {
-      value: formatCount(count),
-      label,
-      onPress: () => navigation.navigate('FilteredOrders', { title: label, filters }),
-    };
-  }
-
   const { statusCounts = {}, dispatchedTodayCount } = dashboard ?? {};
   return (
     <FigureRow
@@ -38,14 +28,20 @@ function DealerFigures({ dashboard }) {
           label: t('dashboard.pendingRequests'),
           onPress: () => navigation.navigate('Requests'),
         },
-        createListFigure(dispatchedTodayCount, t('dashboard.dispatchedToday'), {
-          dispatchedToday: true,
-        }),
-        createListFigure(
-          statusCounts.dispatched,
-          t('dashboard.awaitingProof'),
-          AWAITING_PROOF_FILTERS,
-        ),
+        {
+          value: formatCount(dispatchedTodayCount),
+          label: t('dashboard.dispatchedToday'),
+          onPress: () =>
+            navigation.navigate('FilteredOrders', {
+              title: t('dashboard.dispatchedToday'),
+              filters: { dispatchedToday: true },
+            }),
+        },
+        {
+          value: formatCount(statusCounts.dispatched),
+          label: t('dashboard.work.dispatched'),
+          onPress: () => navigation.navigate('WorkList', { status: 'dispatched' }),
+        },
       ]}
     />
   );
@@ -76,19 +72,11 @@ function DealerWork({ dashboard: { hasOrders, statusCounts, awaitingProof, toDis
   return (
     <>
       <WorkSection
-        title={t('dashboard.awaitingProof')}
+        status="dispatched"
         orders={awaitingProof}
         totalCount={statusCounts.dispatched}
-        filters={AWAITING_PROOF_FILTERS}
-        OrderComponent={AwaitingProofRow}
       />
-      <WorkSection
-        title={t('dashboard.toDispatch')}
-        orders={toDispatch}
-        totalCount={statusCounts.accepted}
-        filters={{ status: ['accepted'] }}
-        OrderComponent={ToDispatchRow}
-      />
+      <WorkSection status="accepted" orders={toDispatch} totalCount={statusCounts.accepted} />
     </>
   );
 }

@@ -26,10 +26,11 @@ import { useAdapters } from '../../../contexts/AdaptersContext';
 import { useSavePodDraft } from '../../../hooks/useDrafts';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../../../utils/validation';
 
-function getSubmitLabelKey({ photos, locationState }) {
+function getSubmitLabelKey(order, { photos, locationState }) {
   if (photos.length === 0) return 'capturePod.photoFirst';
   if (locationState === 'locating') return 'capturePod.waitingForLocation';
-  return locationState === 'verified' ? 'capturePod.submit' : 'capturePod.submitForReview';
+  const needsReview = locationState !== 'verified' || order.status === 'flagged';
+  return needsReview ? 'capturePod.submitForReview' : 'capturePod.submit';
 }
 
 /** `draft` is a refused POD draft to edit. */
@@ -95,7 +96,7 @@ export function PodForm({ order, draft }) {
           hasHero
           footer={
             <SubmitButton
-              label={t(getSubmitLabelKey(capture))}
+              label={t(getSubmitLabelKey(order, capture))}
               isDisabled={photos.length === 0 || locationState === 'locating'}
               invalidMessage={isNoteRequired ? t('capturePod.noteMissing') : undefined}
             />

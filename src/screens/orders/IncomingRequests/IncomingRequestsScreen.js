@@ -12,7 +12,7 @@ export function IncomingRequestsScreen() {
       <ScreenHeader title={t('incomingRequests.title')} query={query} />
       <PagedList
         query={query}
-        renderItem={(order) => <RequestCard order={order} />}
+        renderItem={(order, index) => <RequestCard order={order} index={index} />}
         emptyState={<NoOrdersState title={t('incomingRequests.emptyTitle')} />}
       />
     </Screen>

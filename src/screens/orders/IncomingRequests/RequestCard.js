@@ -11,6 +11,7 @@ import {
   Row,
   Touchable,
 } from '../../../components';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useOpenOrder } from '../../../hooks/useOpenRecord';
 import { useOrderTexts } from '../../../hooks/useOrderTexts';
 import { COLORS } from '../../../theme';
@@ -29,10 +30,11 @@ function DetailLine({ icon, text, children }) {
   );
 }
 
-export function RequestCard({ order }) {
+export function RequestCard({ order, index }) {
   const { t } = useTranslation();
   const openOrder = useOpenOrder();
-  const { getCounterpartyName } = useOrderTexts();
+  const { describeLoad, getCounterpartyName } = useOrderTexts();
+  const hasJustMoved = useDoubleTapGuard(`${index}/${order.id}`);
   const isUrgent = countDaysUntil(order.preferredDate) <= 0;
 
   return (
@@ -49,6 +51,9 @@ export function RequestCard({ order }) {
             label={formatDay(order.preferredDate)}
           />
         </DetailLine>
+        {order.lines.length > 1 ? (
+          <DetailLine icon="weight" text={describeLoad(order.lines)} />
+        ) : null}
         {order.note ? <DetailLine icon="note-text-outline" text={order.note} /> : null}
       </Touchable>
       {/* The list recycles cards, so the key resets the buttons' state for each order. */}
@@ -60,7 +65,13 @@ export function RequestCard({ order }) {
           isCompact
           style={styles.fill}
         />
-        <OrderActionButton order={order} action="accept" isCompact style={styles.fill} />
+        <OrderActionButton
+          order={order}
+          action="accept"
+          isInert={hasJustMoved}
+          isCompact
+          style={styles.fill}
+        />
       </Row>
     </Card>
   );

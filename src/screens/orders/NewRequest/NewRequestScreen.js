@@ -19,10 +19,13 @@ import {
   showSuccessToast,
   StepBar,
 } from '../../../components';
+import { useRefetchProducts } from '../../../hooks/useCatalog';
+import { parsePinCode } from '../../../utils/identifiers';
 
 export function NewRequestScreen({ navigation, route }) {
   const { t } = useTranslation();
   const [isMapOpen, setIsMapOpen] = useState(false);
+  useRefetchProducts();
 
   function showResult(order) {
     if (order) {
@@ -57,11 +60,16 @@ export function NewRequestScreen({ navigation, route }) {
       <OverlayHost
         overlay={
           isMapOpen ? (
-            <SitePicker initialPin={form.values.site?.pin} onPick={pickSite} onBack={stepBack} />
+            <SitePicker
+              initialPin={form.values.site?.pin}
+              pinCode={parsePinCode(form.values.pinCode)}
+              onPick={pickSite}
+              onBack={stepBack}
+            />
           ) : null
         }
       >
-        <Screen footer={<RequestFooter label={t(`newRequest.submit.${stepName}`)} />}>
+        <Screen footer={<RequestFooter stepName={stepName} />}>
           <ScreenHeader
             title={t('newRequest.title')}
             subtitle={t('newRequest.stepPosition', {
@@ -74,7 +82,7 @@ export function NewRequestScreen({ navigation, route }) {
           <View style={styles.stepBar}>
             <StepBar stepCount={STEPS.length} reachedCount={stepIndex + 1} />
           </View>
-          <ScrollContent key={stepName}>
+          <ScrollContent key={stepName} isDisabled={form.isSubmitting}>
             {stepName === 'steel' ? <SteelStep onRepeatOrder={repeatOrder} /> : null}
             {stepName === 'site' ? <SiteStep onOpenMap={openMap} /> : null}
             {stepName === 'dealer' ? (
@@ -85,6 +93,7 @@ export function NewRequestScreen({ navigation, route }) {
       </OverlayHost>
       <DiscardGuard
         hasUnsavedInput={form.dirty}
+        isSubmitting={form.isSubmitting}
         message={t('discard.request')}
         onStepBack={stepIndex > 0 ? stepBack : undefined}
       />

@@ -2,8 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { api, deferReply, listRequestBodies } from '../../../../jest/api';
 import { launchSignedIn } from '../../../../jest/app';
-import { createFieldError, createOrder, createPage } from '../../../../jest/factories';
-import { completeSiteStep, completeSteelStep, fillRequest } from '../../../../jest/flows';
+import { createFieldError, createOrder, createPage, PRODUCTS } from '../../../../jest/factories';
+import {
+  completeSiteStep,
+  completeSteelStep,
+  fillRequest,
+  sendRequest,
+} from '../../../../jest/flows';
 import { fillField, pressButton, selectOption, withinField } from '../../../../jest/interactions';
 import { pressAndroidBack } from '../../../../jest/phone';
 
@@ -86,6 +91,18 @@ describe('an empty form', () => {
     expect(screen.getByRole('button', { name: /Helpline/ })).toBeOnTheScreen();
   });
 
+  test('the map of a first order starts in the area of the PIN code', async () => {
+    api.onGet('/pin-code-area').reply(200, { center: { lat: 26.46, lng: 80.35 } });
+    await completeSteelStep();
+
+    await pressButton('No, use map');
+
+    expect(screen.getByTestId('site-map').props.viewport.center).toEqual({
+      lat: 26.46,
+      lng: 80.35,
+    });
+  });
+
   describe('after typing and Android back', () => {
     beforeEach(async () => {
       await fillField('Quantity', '750');
@@ -107,6 +124,18 @@ describe('an empty form', () => {
   });
 });
 
+test('the estimate uses a rate that has changed since the app started', async () => {
+  await launchSignedIn();
+  api.onGet('/products').reply(
+    200,
+    PRODUCTS.map((product) => ({ ...product, pointsPerTonne: 30 })),
+  );
+
+  await pressButton('New Request');
+
+  expect(screen.getByText('+30 points')).toBeOnTheScreen();
+});
+
 describe('a filled form', () => {
   beforeEach(async () => {
     await launchSignedIn();
@@ -114,13 +143,13 @@ describe('a filled form', () => {
   });
 
   test('is sent as an order', async () => {
-    await pressButton('Send request');
+    await sendRequest();
 
     expect(listRequestBodies('post', '/orders')).toEqual([EXPECTED_REQUEST]);
   });
 
   test('leads to Order Detail', async () => {
-    await pressButton('Send request');
+    await sendRequest();
 
     expect(screen.getByRole('heading', { name: 'Order 1002' })).toBeOnTheScreen();
   });
@@ -128,16 +157,25 @@ describe('a filled form', () => {
   test('ignores a second tap on Send', async () => {
     deferReply(api.onPost('/orders'));
 
-    await pressButton('Send request');
-    await pressButton('Send request');
+    await sendRequest();
+    await sendRequest();
 
     expect(listRequestBodies('post', '/orders')).toHaveLength(1);
+  });
+
+  test('cannot be left while it is being sent', async () => {
+    deferReply(api.onPost('/orders'));
+    await sendRequest();
+
+    await pressAndroidBack();
+
+    expect(screen.getByText(/Step 3 of 3/)).toBeOnTheScreen();
   });
 
   test('returns to the step and field that the server refuses', async () => {
     api.onPost('/orders').reply(422, createFieldError('lines.0.quantityKg', 'too_large', 1500));
 
-    await pressButton('Send request');
+    await sendRequest();
 
     expect(withinField('Quantity').getByText('The maximum is 1,500.')).toBeOnTheScreen();
   });
@@ -145,7 +183,7 @@ describe('a filled form', () => {
   test('explains a dealer that the server refuses', async () => {
     api.onPost('/orders').reply(422, createFieldError('dealerId', 'dealer_unavailable'));
 
-    await pressButton('Send request');
+    await sendRequest();
 
     expect(screen.getByText(/This dealer does not take requests/)).toBeOnTheScreen();
   });
@@ -155,7 +193,7 @@ describe('a filled form', () => {
     await fillField('PIN code', '490001');
     await pressButton('Next: dealer');
 
-    await pressButton('Send request');
+    await sendRequest();
 
     expect(screen.getByText('Choose a dealer.')).toBeOnTheScreen();
   });
@@ -166,7 +204,7 @@ describe('Order again', () => {
     await launchSignedIn({ orders: [createOrder({ status, preferredDate: '2027-01-05' })] });
     await pressButton('New Request');
     await pressButton('Rebar 12 mm · 2 t');
-    await pressButton('Send request');
+    await sendRequest();
   }
 
   test('repeats a completed order for tomorrow in three taps', async () => {

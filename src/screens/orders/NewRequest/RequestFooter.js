@@ -6,6 +6,7 @@ import { resolveLine } from './requestValues';
 import { styles } from './styles';
 import { AppText, Button, Caption, ErrorText, Row } from '../../../components';
 import { useProducts, useProgramRules } from '../../../contexts/AccountContext';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useWallet } from '../../../hooks/useWallet';
 import { estimatePoints, findTierRule } from '../../../utils/points';
 
@@ -31,10 +32,11 @@ function PointsEstimate({ lines }) {
   );
 }
 
-export function RequestFooter({ label }) {
+export function RequestFooter({ stepName }) {
   const { t } = useTranslation();
   const { values, status, isValid, isSubmitting, submitForm } = useFormikContext();
   const products = useProducts();
+  const isStepNew = useDoubleTapGuard(stepName);
 
   return (
     <>
@@ -42,7 +44,8 @@ export function RequestFooter({ label }) {
       <Row>
         <PointsEstimate lines={values.lines.map((line) => resolveLine(line, products))} />
         <Button
-          label={label}
+          label={t(`newRequest.submit.${stepName}`)}
+          isInert={isStepNew && stepName === 'dealer'}
           isLoading={isSubmitting}
           style={styles.submitButton}
           onPress={submitForm}

@@ -11,7 +11,7 @@ export function createEmptyLine(productId, unit = 'kg') {
 export function createEmptyValues({ products, pinCode, projectName }) {
   return {
     lines: [createEmptyLine((products.find(({ active }) => active) ?? products[0]).id)],
-    // `site.accuracyM` is undefined for a pin that does not come from the phone's position.
+    // {pin}, with `accuracyM` if it is the phone's position, or `copiedAddress` if an earlier order's.
     site: null,
     address: '',
     pinCode,
@@ -27,7 +27,13 @@ function convertToFormLine({ productId, spec, quantityKg }) {
 }
 
 export function copySiteValues({ sitePin, address, pinCode, projectName }) {
-  return { site: { pin: sitePin }, address, pinCode, projectName: projectName ?? '', dealer: null };
+  return {
+    site: { pin: sitePin, copiedAddress: address },
+    address,
+    pinCode,
+    projectName: projectName ?? '',
+    dealer: null,
+  };
 }
 
 /** Repeats an order for tomorrow. After a decline or cancellation the user picks the dealer. */

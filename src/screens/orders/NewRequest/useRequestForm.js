@@ -65,7 +65,10 @@ export function useRequestForm({ draft, previousOrder, projectName }, onSubmitte
 
   function repeatOrder(order) {
     form.setErrors({});
-    form.setValues(copyOrderValues(order), false);
+    form.setValues(
+      copyOrderValues({ ...order, projectName: projectName ?? order.projectName }),
+      false,
+    );
     setStepIndex(LAST_STEP_INDEX);
   }
 

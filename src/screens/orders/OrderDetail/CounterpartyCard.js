@@ -18,7 +18,7 @@ export function CounterpartyCard({ order, detail }) {
         title={name}
         subtitle={joinParts(
           t(`roles.${role}`),
-          vehicleNumber && t('orderDetail.vehicle', { vehicleNumber }),
+          role === 'dealer' && vehicleNumber && t('orderDetail.vehicle', { vehicleNumber }),
         )}
         maxSubtitleLines={0}
         trailing={

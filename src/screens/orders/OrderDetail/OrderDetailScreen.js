@@ -23,10 +23,13 @@ import { useOrder } from '../../../hooks/useOrders';
 
 /** `detail` is undefined while only the summary from a list is known. */
 function OrderSections({ order, detail, draftEntry, onOpenPhoto }) {
+  // The status would still ask for the photo that the draft holds.
+  const isPodPending = draftEntry && order.allowedActions.includes('submit_pod');
   return (
     <>
       {detail?.points.isAwarded ? <AwardedPoints points={detail.points} /> : null}
-      {draftEntry ? <DraftCard entry={draftEntry} /> : <StatusCard order={order} detail={detail} />}
+      {draftEntry ? <DraftCard entry={draftEntry} /> : null}
+      {isPodPending ? null : <StatusCard order={order} detail={detail} />}
       {detail ? <DeliveryProof order={detail} onOpenPhoto={onOpenPhoto} /> : null}
       <CounterpartyCard order={order} detail={detail} />
       {order.lines.length > 1 ? <OrderLines lines={order.lines} /> : null}

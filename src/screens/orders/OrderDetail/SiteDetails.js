@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import { COLORS } from '../../../theme';
 import { formatDay } from '../../../utils/dates';
+import { getReaderSide } from '../../../utils/orderStatus';
 import { findLocationFlagReason } from '../../../utils/verification';
 
 function SiteAndDeliveryMap({ sitePin, detail }) {
@@ -49,6 +50,9 @@ export function SiteDetails({ order, detail }) {
         <Divider />
         <ValueRow label={t('fields.pinCode')} value={order.pinCode} />
         <ValueRow label={t('fields.preferredDate')} value={formatDay(order.preferredDate)} />
+        {detail?.vehicleNumber && getReaderSide(order) === 'dealer' ? (
+          <ValueRow label={t('orderDetail.ownVehicle')} value={detail.vehicleNumber} />
+        ) : null}
         {order.note ? (
           <>
             <Divider />

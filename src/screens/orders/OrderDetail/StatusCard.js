@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Caption, Card, Notice, OrderLinesRow, OrderProgress } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
-import { ORDER_STATUSES } from '../../../utils/orderStatus';
+import { getReaderSide, ORDER_STATUSES } from '../../../utils/orderStatus';
 
 /** The order's status and, if its latest change had one, the reason. */
 export function StatusCard({ order, detail }) {
   const { t } = useTranslation();
   const latestEvent = detail?.events.at(-1);
+  const isOwnEvent = latestEvent?.actor === getReaderSide(order);
   return (
     <>
       <Card>
@@ -19,7 +20,9 @@ export function StatusCard({ order, detail }) {
           </Caption>
         ) : null}
         {latestEvent?.status === 'cancelled' ? (
-          <Caption>{t(`orderDetail.cancelledBy.${latestEvent.actor}`)}</Caption>
+          <Caption>
+            {t(`orderDetail.cancelledBy.${isOwnEvent ? 'reader' : latestEvent.actor}`)}
+          </Caption>
         ) : null}
       </Card>
       {latestEvent?.reason ? (

@@ -55,8 +55,9 @@ test('a declined order is under Cancelled', async () => {
 
 test('a skeleton shows while the list loads', async () => {
   deferReply(api.onGet('/orders'));
-
   await pressTab('Orders');
+
+  await selectOption('Completed');
 
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
@@ -64,7 +65,8 @@ test('a skeleton shows while the list loads', async () => {
 test('Retry loads a list that has timed out', async () => {
   api.onGet('/orders').timeout();
   await pressTab('Orders');
-  serveOrders([createOrder()]);
+  await selectOption('Completed');
+  serveOrders([createOrder({ status: 'completed' })]);
 
   await pressButton('Retry');
 
@@ -96,8 +98,10 @@ describe('offline', () => {
   });
 
   test('a list that is not cached loads when the connection returns', async () => {
+    serveOrders([createOrder({ status: 'completed' })]);
     await goOffline();
     await pressTab('Orders');
+    await selectOption('Completed');
     expect(screen.getByText('Waiting for the internet')).toBeOnTheScreen();
 
     await goOnline();

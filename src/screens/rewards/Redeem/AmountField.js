@@ -9,16 +9,8 @@ import { formatRupees } from '../../../utils/numbers';
 export function AmountField({ balance }) {
   const { t } = useTranslation();
   const { redemption, rupeesPerPoint } = useProgramRules();
-  const { values, setFieldValue, setValues } = useFormikContext();
+  const { values, setFieldValue } = useFormikContext();
   const { points } = parseAmount(values, rupeesPerPoint);
-
-  function changeUnit(unit) {
-    setValues({
-      ...values,
-      unit,
-      amount: points ? formatAmount(points, unit, rupeesPerPoint) : values.amount,
-    });
-  }
 
   return (
     <>
@@ -42,7 +34,7 @@ export function AmountField({ balance }) {
             }))}
             value={values.unit}
             isInline
-            onChange={changeUnit}
+            onChange={(unit) => setFieldValue('unit', unit)}
           />
         }
       />

@@ -30,7 +30,9 @@ export function ConfirmRedemptionSheet({ redemption, balance, mutation, onConfir
         <ValueRow label={t('redemptions.pointsUsed')} value={formatNumber(points)} />
         <ValueRow label={t('redeem.balanceAfter')} value={formatNumber(balanceAfter)} />
       </Card>
-      <Caption align="center">{t('redeem.refundPromise')}</Caption>
+      <Caption align="center">
+        {mutation.error?.isTransient ? t('redeem.outcomeUnknown') : t('redeem.refundPromise')}
+      </Caption>
       <ErrorText message={mutation.error && getErrorMessage(mutation.error)} />
       <Button
         label={mutation.error ? t('common.retry') : t('common.confirm')}

@@ -1,9 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, RibbedProgressBar } from '../../../components';
+import {
+  Button,
+  DividedCard,
+  EmptyState,
+  IconTile,
+  ListRow,
+  RibbedProgressBar,
+} from '../../../components';
 import { useProgramRules } from '../../../contexts/AccountContext';
 import { formatRupees } from '../../../utils/numbers';
+import { REWARD_ICONS } from '../../../utils/redemptions';
 
 const ICONS = {
   balance: 'piggy-bank-outline',
@@ -38,7 +46,18 @@ export function RedeemBlocker({ blocker, balance }) {
       message={t(`redeem.blockers.${blocker}.message`, figures)}
     >
       {blocker === 'balance' ? (
-        <RibbedProgressBar fraction={balance / minPoints} label={t('redeem.minimumProgress')} />
+        <>
+          <RibbedProgressBar fraction={balance / minPoints} label={t('redeem.minimumProgress')} />
+          <DividedCard>
+            {redemption.kinds.map((kind) => (
+              <ListRow
+                key={kind}
+                leading={<IconTile icon={REWARD_ICONS[kind]} />}
+                title={t(`rewardKinds.${kind}.name`)}
+              />
+            ))}
+          </DividedCard>
+        </>
       ) : null}
       <Button variant="outline" label={t('common.goBack')} onPress={navigation.goBack} />
     </EmptyState>

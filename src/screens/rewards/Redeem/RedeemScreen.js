@@ -22,6 +22,7 @@ import {
   ScreenHeader,
   ScrollContent,
   SegmentedControl,
+  showErrorToast,
   showFieldErrors,
   showSuccessToast,
   SubmitButton,
@@ -31,6 +32,7 @@ import { useCurrentUser, useProgramRules } from '../../../contexts/AccountContex
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useCreateRedemption, useRedemptionAllowance } from '../../../hooks/useRedemptions';
 import { useWallet } from '../../../hooks/useWallet';
+import { isSameRedemption } from '../../../utils/redemptions';
 
 export function RedeemScreen({ navigation }) {
   const { t } = useTranslation();
@@ -56,9 +58,12 @@ export function RedeemScreen({ navigation }) {
 
   function confirmRedemption() {
     createRedemption.mutate(redemptionToConfirm, {
-      onSuccess: ({ id }) => {
-        showSuccessToast(t('redeem.created'));
-        navigation.replace('RedemptionDetail', { redemptionId: id });
+      onSuccess: (redemption) => {
+        // After a lost response, the idempotency key returns the earlier attempt's redemption.
+        if (isSameRedemption(redemption, redemptionToConfirm))
+          showSuccessToast(t('redeem.created'));
+        else showErrorToast(t('redeem.earlierAttemptSucceeded'));
+        navigation.replace('RedemptionDetail', { redemptionId: redemption.id });
       },
       onError: (error) => {
         if (showFieldErrors(form, error, mapServerField)) setRedemptionToConfirm(null);

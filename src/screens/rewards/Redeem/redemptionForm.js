@@ -1,7 +1,7 @@
 import { object } from 'yup';
 
 import { parseAccountNumber, parseIfsc, parsePhone } from '../../../utils/identifiers';
-import { parseScaledInteger } from '../../../utils/numbers';
+import { formatRupees, parseScaledInteger } from '../../../utils/numbers';
 import {
   accountNumberSchema,
   createCheckedTextSchema,
@@ -51,9 +51,15 @@ export function createInitialValues(user, rules) {
 function findAmountError(values, rules, balance) {
   const { points, errorCode } = parseAmount(values, rules.rupeesPerPoint);
   const { minPoints } = rules.redemption;
+  const createLimitError = (code, limit) => ({
+    code,
+    limit,
+    rupees: formatRupees(limit * rules.rupeesPerPoint),
+  });
+
   if (errorCode) return { code: errorCode, limit: rules.rupeesPerPoint };
-  if (points < minPoints) return { code: 'below_minimum', limit: minPoints };
-  return points > balance ? { code: 'above_balance', limit: balance } : null;
+  if (points < minPoints) return createLimitError('below_minimum', minPoints);
+  return points > balance ? createLimitError('above_balance', balance) : null;
 }
 
 function findRepeatError(text, { accountNumber = '' }) {
@@ -89,7 +95,7 @@ export function buildRedemption(values, rupeesPerPoint) {
     recharge: { mobileOperator: values.mobileOperator, phone: parsePhone(values.phone) },
     voucher: { brand: values.brand },
     bank_transfer: {
-      accountHolder: values.accountHolder.trim(),
+      accountHolder: values.accountHolder.trim().replace(/\s+/g, ' ').normalize(),
       accountNumber: parseAccountNumber(values.accountNumber),
       ifsc: parseIfsc(values.ifsc),
     },

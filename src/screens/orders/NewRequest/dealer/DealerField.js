@@ -14,7 +14,7 @@ import {
   Row,
 } from '../../../../components';
 import { useCurrentUser } from '../../../../contexts/AccountContext';
-import { useDealerList } from '../../../../hooks/useDealers';
+import { useDealerList } from '../../../../hooks/useCatalog';
 import { ROLE_ICONS } from '../../../../utils/roles';
 import { joinParts } from '../../../../utils/text';
 

@@ -6,6 +6,7 @@ import {
   Card,
   Divider,
   FormTextField,
+  MapPreview,
   OrderLinesCard,
   SectionHeader,
   ValueRow,
@@ -38,6 +39,7 @@ export function DealerStep({ onEditSteel, onEditSite }) {
         onAction={onEditSite}
       />
       <Card>
+        <MapPreview sitePin={values.site.pin} />
         <AppText variant="label">{values.address}</AppText>
         <Divider />
         <ValueRow label={t('fields.pinCode')} value={pinCode} />

@@ -7,9 +7,11 @@ import { joinParts } from '../../../../utils/text';
 
 const MAX_SUGGESTION_COUNT = 3;
 
-export function RecentSites({ onSelect }) {
+export function RecentSites({ selectedAddress, onSelect }) {
   const { t } = useTranslation();
-  const orders = uniqBy(useRecentOrders().data, 'address').slice(0, MAX_SUGGESTION_COUNT);
+  const orders = uniqBy(useRecentOrders().data, 'address')
+    .filter(({ address }) => address !== selectedAddress)
+    .slice(0, MAX_SUGGESTION_COUNT);
   if (orders.length === 0) return null;
 
   return (

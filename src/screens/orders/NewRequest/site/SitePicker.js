@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import { Button, Caption, Icon, Screen, ScreenHeader } from '../../../../components';
 import { useAdapters } from '../../../../contexts/AdaptersContext';
+import { usePinCodeArea } from '../../../../hooks/useCatalog';
 import { useLocationWatch } from '../../../../hooks/useLocationWatch';
 import { useRecentOrders } from '../../../../hooks/useOrders';
 import { calculateDistanceM } from '../../../../utils/distance';
-import { calculateViewport, INDIA_VIEWPORT } from '../../../../utils/mapViewport';
+import { calculateAreaViewport, calculateViewport } from '../../../../utils/mapViewport';
 import { styles } from '../styles';
 
 // About 2 km. On a wider map a fingertip covers more than the verification circle.
@@ -22,15 +23,19 @@ function FirstFixListener({ onFix }) {
 
 /**
  * Lets the user move a map under a fixed pin. Without `initialPin`, the map starts at the latest
- * order's site or the phone's position. That is not this site, so the map must then be moved.
+ * order's site, the phone's position or the area of `pinCode`. That is not this site, so the map
+ * must then be moved.
  */
-export function SitePicker({ initialPin, onPick, onBack }) {
+export function SitePicker({ initialPin, pinCode, onPick, onBack }) {
   const { t } = useTranslation();
   const { SiteMap } = useAdapters();
   const latestSitePin = useRecentOrders().data?.[0]?.sitePin;
   const [startPin, setStartPin] = useState(initialPin ?? latestSitePin);
   const [movedViewport, setMovedViewport] = useState(null);
-  const startViewport = startPin ? calculateViewport(startPin) : INDIA_VIEWPORT;
+  const areaQuery = usePinCodeArea(pinCode, { enabled: !startPin });
+  const startViewport = startPin
+    ? calculateViewport(startPin)
+    : calculateAreaViewport(areaQuery.data?.center);
   const { center, spanDegrees } = movedViewport ?? startViewport;
 
   const isZoomedIn = spanDegrees <= MAX_PICKING_SPAN_DEGREES;

@@ -23,11 +23,21 @@ import { RecentSites } from './RecentSites';
 // The search for a better fix stops at this accuracy.
 const TARGET_ACCURACY_M = 30;
 
-function PinAccuracy({ accuracyM }) {
+function PinStatus({ site: { accuracyM, copiedAddress }, address }) {
   const { t } = useTranslation();
   const limits = useProgramRules().verification;
   const isFromPhone = accuracyM !== undefined;
 
+  if (copiedAddress && copiedAddress !== address) {
+    return (
+      <Notice
+        icon="alert"
+        tone="warning"
+        title={t('sitePin.addressChanged')}
+        message={t('sitePin.addressChangedAdvice', { address: copiedAddress })}
+      />
+    );
+  }
   if (isFromPhone && !isAccurate(accuracyM, limits)) {
     const title =
       accuracyM === null
@@ -104,14 +114,14 @@ export function SitePinField({ onOpenMap }) {
       {site ? (
         <>
           <MapPreview sitePin={site.pin} />
-          <PinAccuracy accuracyM={site.accuracyM} />
+          <PinStatus site={site} address={values.address} />
         </>
       ) : (
-        <>
-          <Caption>{t('sitePin.purpose', { maxDistance: formatDistance(maxDistanceM) })}</Caption>
-          <RecentSites onSelect={reuseSite} />
-        </>
+        <Caption>{t('sitePin.purpose', { maxDistance: formatDistance(maxDistanceM) })}</Caption>
       )}
+      {!site || site.copiedAddress ? (
+        <RecentSites selectedAddress={site?.copiedAddress} onSelect={reuseSite} />
+      ) : null}
     </>
   );
 }

@@ -12,9 +12,10 @@ export function SiteStep({ onOpenMap }) {
   const { t } = useTranslation();
   const { values, setValues } = useFormikContext();
 
-  // The chosen dealer may not serve another PIN code.
+  // In another PIN code, the chosen dealer may not deliver and an earlier order's pin is wrong.
   function changePinCode(pinCode) {
-    setValues({ ...values, pinCode, dealer: null });
+    const site = values.site?.copiedAddress ? null : values.site;
+    setValues({ ...values, pinCode, site, dealer: null });
   }
 
   return (

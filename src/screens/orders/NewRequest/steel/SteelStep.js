@@ -39,7 +39,7 @@ export function SteelStep({ onRepeatOrder }) {
 
   async function addLine() {
     if ((await validateForm()).lines) return;
-    const { productId, unit } = lines[openIndex];
+    const { productId, unit } = lines.at(-1);
     setFieldValue('lines', [...lines, createEmptyLine(productId, unit)], false);
     setOpenIndex(lines.length);
   }
@@ -49,7 +49,7 @@ export function SteelStep({ onRepeatOrder }) {
       'lines',
       lines.filter((_line, index) => index !== openIndex),
     );
-    setOpenIndex(lines.length - 2);
+    setOpenIndex(null);
   }
 
   return (
