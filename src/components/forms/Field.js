@@ -6,14 +6,14 @@ import { AppText, Caption } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
 import { ScrollToViewContext } from '../layout/ScrollContent';
 
-export function ErrorText({ message }) {
+export function ErrorText({ ref, message }) {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
   if (!message) return null;
   return (
-    <View accessible role="alert" style={styles.error}>
+    <View ref={ref} accessible role="alert" style={styles.error}>
       <Icon name="alert-circle" size={20} color={COLORS.danger} />
       <AppText color={COLORS.danger} style={styles.errorMessage}>
         {message}
@@ -22,21 +22,26 @@ export function ErrorText({ message }) {
   );
 }
 
-/** Puts a label above a control, and its error or hint below. A new error scrolls into view. */
-export function Field({ label, error, hint, style, children }) {
+/** The error of a form field, which scrolls into view when it appears. */
+export function FieldError({ message }) {
   const scrollToView = use(ScrollToViewContext);
   const viewRef = useRef(null);
-  const isInvalid = Boolean(error);
+  const hasMessage = Boolean(message);
 
   useEffect(() => {
-    if (isInvalid) scrollToView?.(viewRef.current);
-  }, [isInvalid, scrollToView]);
+    if (hasMessage) scrollToView?.(viewRef.current);
+  }, [hasMessage, scrollToView]);
 
+  return <ErrorText ref={viewRef} message={message} />;
+}
+
+/** Puts a label above a control, and its error or hint below. */
+export function Field({ label, error, hint, style, children }) {
   return (
-    <View ref={viewRef} style={[styles.field, style]}>
+    <View style={[styles.field, style]}>
       <AppText variant="label">{label}</AppText>
       {children}
-      <ErrorText message={error} />
+      <FieldError message={error} />
       {hint && !error ? <Caption>{hint}</Caption> : null}
     </View>
   );

@@ -8,6 +8,8 @@ import { AppText } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
 import { Touchable } from '../controls/Touchable';
 
+const MIN_ACCESSORY_ROW_WIDTH = 300;
+
 /** `accessory` stands beside the input. Inside a sheet, `Input` is the SheetTextInput adapter. */
 export function TextField({
   label,
@@ -21,7 +23,7 @@ export function TextField({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow(MIN_ACCESSORY_ROW_WIDTH);
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       <View style={styles.row}>

@@ -9,7 +9,7 @@ import { useRefreshControl } from './useRefreshControl';
 import { SPACING } from '../../theme';
 
 // The height that stays visible above a view that is scrolled to.
-const SCROLL_MARGIN = 120;
+const SCROLL_MARGIN = 180;
 
 /** Holds a function that scrolls to a view. Of several calls at once, the first counts. */
 export const ScrollToViewContext = createContext(null);

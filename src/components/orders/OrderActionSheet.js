@@ -5,19 +5,13 @@ import { object } from 'yup';
 import { useProgramRules } from '../../contexts/AccountContext';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { getReaderSide } from '../../utils/orderStatus';
+import { listSuggestedReasons } from '../../utils/suggestedReasons';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../../utils/validation';
 import { ChipGroup } from '../controls/ChipGroup';
 import { Sheet } from '../feedback/Sheet';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
 import { useForm } from '../forms/useForm';
-
-const DEALER_REASONS = ['outOfStock', 'tooFar', 'noVehicle'];
-const SUGGESTED_REASONS = {
-  decline: DEALER_REASONS,
-  cancel: DEALER_REASONS,
-  dispute: ['notReceived', 'shortWeight', 'wrongProduct'],
-};
 
 function ReasonForm({ action, onSubmit }) {
   const { t } = useTranslation();
@@ -30,9 +24,7 @@ function ReasonForm({ action, onSubmit }) {
     }),
     onSubmit,
   });
-  const suggestions = SUGGESTED_REASONS[action].map((reason) =>
-    t(`orderActions.reasons.${reason}`),
-  );
+  const suggestions = listSuggestedReasons(action);
 
   return (
     <FormikProvider value={form}>

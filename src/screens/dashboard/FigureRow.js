@@ -4,7 +4,7 @@ import { Caption, FittedText, Touchable } from '../../components';
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../../theme';
 
 // At a larger scale, a word such as "Dispatched" is wider than a third of a small screen.
-const MAX_LABEL_FONT_SCALE = 1.2;
+const MAX_LABEL_FONT_SCALE = 1.1;
 
 /** @param {{figures: {value: string, label: string, onPress?: () => void}[]}} props */
 export function FigureRow({ figures, isOnNavy = false }) {
@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: SPACING.md, borderRadius: RADII.card },
   raised: { ...SHADOWS.card, backgroundColor: COLORS.surface },
   onNavy: { backgroundColor: COLORS.surfaceOnNavy },
-  figure: { flex: 1, minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.xs },
+  figure: { flex: 1, minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
 });

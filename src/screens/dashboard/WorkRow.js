@@ -11,6 +11,8 @@ import { COLORS } from '../../theme';
 import { countDaysUntil } from '../../utils/dates';
 import { describeDueDate } from '../../utils/orderStatus';
 
+const MIN_ROW_WIDTH = 330;
+
 function WorkAction({ order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,7 +36,7 @@ function WorkAction({ order }) {
 export function WorkRow({ order }) {
   const openOrder = useOpenOrder();
   const { describeLoad } = useOrderTexts();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow(MIN_ROW_WIDTH);
   const isOverdue = countDaysUntil(order.preferredDate) < 0;
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Caption,
-  ErrorText,
+  FieldError,
   IconTile,
   OptionCard,
   ProfileFields,
@@ -67,7 +67,7 @@ export function RoleSetupScreen() {
               />
             );
           })}
-          <ErrorText message={form.errors.role} />
+          <FieldError message={form.errors.role} />
           <ProfileFields />
           <Caption>{t('roleSetup.roleIsFinal')}</Caption>
           <Button

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Card, IconButton, IconTile, ListRow, startPhoneCall } from '../../../components';
 import { useOrderTexts } from '../../../hooks/useOrderTexts';
 import { ROLE_ICONS } from '../../../utils/roles';
-import { joinParts } from '../../../utils/text';
 
 export function CounterpartyCard({ order, detail }) {
   const { t } = useTranslation();
@@ -16,10 +15,11 @@ export function CounterpartyCard({ order, detail }) {
       <ListRow
         leading={<IconTile icon={ROLE_ICONS[role]} />}
         title={name}
-        subtitle={joinParts(
-          t(`roles.${role}`),
-          role === 'dealer' && vehicleNumber && t('orderDetail.vehicle', { vehicleNumber }),
-        )}
+        subtitle={
+          role === 'dealer' && vehicleNumber
+            ? t('orderDetail.vehicle', { vehicleNumber })
+            : t(`roles.${role}`)
+        }
         maxSubtitleLines={0}
         trailing={
           counterpartyPhone ? (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Caption, Card, Notice, OrderLinesRow, OrderProgress } from '../../../components';
 import { formatDateTime } from '../../../utils/dates';
 import { getReaderSide, ORDER_STATUSES } from '../../../utils/orderStatus';
+import { translateReason } from '../../../utils/suggestedReasons';
 
 /** The order's status and, if its latest change had one, the reason. */
 export function StatusCard({ order, detail }) {
@@ -30,7 +31,7 @@ export function StatusCard({ order, detail }) {
           icon="message-text-outline"
           tone={ORDER_STATUSES[order.status].tone}
           title={t(`orderDetail.reasonBy.${latestEvent.actor}`)}
-          message={latestEvent.reason}
+          message={translateReason(latestEvent.reason)}
         />
       ) : null}
     </>

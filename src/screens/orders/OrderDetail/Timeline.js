@@ -6,6 +6,7 @@ import { AppText, Caption, Card, Icon, SectionHeader } from '../../../components
 import { COLORS, TONES } from '../../../theme';
 import { formatDateTime } from '../../../utils/dates';
 import { isOrderActive, ORDER_STATUSES, ORDER_STEPS } from '../../../utils/orderStatus';
+import { translateReason } from '../../../utils/suggestedReasons';
 
 function getMarker({ status, createdAt }) {
   if (!createdAt) return { icon: 'circle-outline', color: COLORS.borderStrong };
@@ -32,7 +33,9 @@ function TimelineRow({ event, isLast }) {
           {event.createdAt ? <Caption>{formatDateTime(event.createdAt)}</Caption> : null}
         </View>
         {/* StatusCard shows the latest event's reason. */}
-        {event.reason && !event.isLatest ? <Caption>{event.reason}</Caption> : null}
+        {event.reason && !event.isLatest ? (
+          <Caption>{translateReason(event.reason)}</Caption>
+        ) : null}
       </View>
     </View>
   );

@@ -4,5 +4,4 @@ import { SPACING } from '../../../theme';
 
 export const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: SPACING.xs },
-  languageTitle: { flexGrow: 1, marginLeft: SPACING.xs },
 });

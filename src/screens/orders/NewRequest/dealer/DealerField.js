@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Badge,
   Button,
-  ErrorText,
+  FieldError,
   HelplineButton,
   IconTile,
   Notice,
@@ -94,7 +94,7 @@ export function DealerField({ sitePinCode }) {
 
   return (
     <>
-      <ErrorText message={error} />
+      <FieldError message={error} />
       {usesHomeList ? (
         <Notice
           icon="cloud-off-outline"

@@ -6,7 +6,7 @@ import {
   Badge,
   Button,
   Caption,
-  ErrorText,
+  FieldError,
   MapPreview,
   Notice,
   Row,
@@ -23,21 +23,11 @@ import { RecentSites } from './RecentSites';
 // The search for a better fix stops at this accuracy.
 const TARGET_ACCURACY_M = 30;
 
-function PinStatus({ site: { accuracyM, copiedAddress }, address }) {
+function PinAccuracy({ accuracyM }) {
   const { t } = useTranslation();
   const limits = useProgramRules().verification;
   const isFromPhone = accuracyM !== undefined;
 
-  if (copiedAddress && copiedAddress !== address) {
-    return (
-      <Notice
-        icon="alert"
-        tone="warning"
-        title={t('sitePin.addressChanged')}
-        message={t('sitePin.addressChangedAdvice', { address: copiedAddress })}
-      />
-    );
-  }
   if (isFromPhone && !isAccurate(accuracyM, limits)) {
     const title =
       accuracyM === null
@@ -109,12 +99,12 @@ export function SitePinField({ onOpenMap }) {
           onPress={openMap}
         />
       </Row>
-      <ErrorText message={errors.site} />
+      <FieldError message={errors.site} />
       {isLocating ? <PositionFinder onBetterFix={pinAtFix} /> : null}
       {site ? (
         <>
           <MapPreview sitePin={site.pin} />
-          <PinStatus site={site} address={values.address} />
+          <PinAccuracy accuracyM={site.accuracyM} />
         </>
       ) : (
         <Caption>{t('sitePin.purpose', { maxDistance: formatDistance(maxDistanceM) })}</Caption>

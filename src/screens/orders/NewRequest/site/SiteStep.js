@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormTextField } from '../../../../components';
+import { FormTextField, Notice } from '../../../../components';
 import { styles } from '../styles';
 import { PreferredDateField } from './PreferredDateField';
 import { ProjectNameField } from './ProjectNameField';
@@ -11,10 +11,11 @@ import { SitePinField } from './SitePinField';
 export function SiteStep({ onOpenMap }) {
   const { t } = useTranslation();
   const { values, setValues } = useFormikContext();
+  const copiedAddress = values.site?.copiedAddress;
 
   // In another PIN code, the chosen dealer may not deliver and an earlier order's pin is wrong.
   function changePinCode(pinCode) {
-    const site = values.site?.copiedAddress ? null : values.site;
+    const site = copiedAddress ? null : values.site;
     setValues({ ...values, pinCode, site, dealer: null });
   }
 
@@ -28,6 +29,14 @@ export function SiteStep({ onOpenMap }) {
         autoComplete="street-address"
         multiline
       />
+      {copiedAddress && copiedAddress !== values.address ? (
+        <Notice
+          icon="alert"
+          tone="warning"
+          title={t('sitePin.addressChanged')}
+          message={t('sitePin.addressChangedAdvice', { address: copiedAddress })}
+        />
+      ) : null}
       <View style={styles.columns}>
         <FormTextField
           name="pinCode"

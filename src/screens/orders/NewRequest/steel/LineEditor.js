@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorText, FormTextField, SegmentedControl } from '../../../../components';
+import { FieldError, FormTextField, SegmentedControl } from '../../../../components';
 import { useProducts } from '../../../../contexts/AccountContext';
 import { DECIMAL_PLACES_BY_UNIT, estimateBarCount } from '../../../../utils/quantity';
 import { joinParts } from '../../../../utils/text';
@@ -27,7 +27,7 @@ export function LineEditor({ index, children }) {
     <>
       {children}
       <ProductGrid selectedId={line.productId} onSelect={selectProduct} />
-      <ErrorText message={errors.lines?.[index]?.productId} />
+      <FieldError message={errors.lines?.[index]?.productId} />
       <SizeField
         key={line.productId}
         name={`${fieldPath}.spec`}

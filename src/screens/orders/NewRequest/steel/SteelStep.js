@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  ErrorText,
+  FieldError,
   Icon,
   OrderLinesRow,
   SectionHeader,
@@ -25,7 +25,7 @@ function CollapsedLine({ line, errors = {}, onPress }) {
         subtitle={t('newRequest.tapToEdit')}
         trailing={<Icon name="pencil-outline" />}
       />
-      <ErrorText message={Object.values(errors)[0]} />
+      <FieldError message={Object.values(errors)[0]} />
     </Card>
   );
 }
