@@ -1,5 +1,6 @@
 import AxiosMockAdapter from 'axios-mock-adapter';
 
+import { apiClient } from '../src/services/apiClient';
 import {
   createDashboard,
   createPage,
@@ -8,7 +9,6 @@ import {
   PRODUCTS,
   PROGRAM_RULES,
 } from './factories';
-import { apiClient } from '../src/services/apiClient';
 
 export const API_URL = 'https://api.example';
 

@@ -3,12 +3,12 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import './phone';
 import './webSockets';
-import { adapters } from './adapters';
-import { serveAccount } from './api';
-import { advanceSeconds, fillField, flushUpdates, pressButton } from './interactions';
 import { App } from '../App';
 import { createCachePersister, persistOptions } from '../src/config/cachePersistence';
 import { queryClient } from '../src/config/queryClient';
+import { adapters } from './adapters';
+import { serveAccount } from './api';
+import { advanceSeconds, fillField, flushUpdates, pressButton } from './interactions';
 
 /** Starts the app on whatever storage and API handlers the test has set up. */
 export async function launchApp() {

@@ -1,8 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { DraftQueue } from '../src/drafts/DraftQueue';
 import { api } from './api';
 import { createDispatchedOrder, createFix, createOrder } from './factories';
-import { DraftQueue } from '../src/drafts/DraftQueue';
 
 export const onSent = jest.fn();
 

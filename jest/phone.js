@@ -2,12 +2,12 @@
 import { addEventListener as addNetInfoListener } from '@react-native-community/netinfo';
 import { AppState, DeviceEventEmitter } from 'react-native';
 
+import { configureNetwork } from '../src/config/network';
 import { adapters } from './adapters';
 import { API_URL } from './api';
 import { createFix } from './factories';
 import { performAction } from './interactions';
 import { camera } from './mocks/expoCamera';
-import { configureNetwork } from '../src/config/network';
 
 function emitConnection(isInternetReachable) {
   DeviceEventEmitter.emit('connectionChange', { isInternetReachable });

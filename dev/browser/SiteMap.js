@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StreetPattern } from './StreetPattern';
 import { IconButton } from '../../src/components';
 import { COLORS, SPACING } from '../../src/theme';
+import { StreetPattern } from './StreetPattern';
 
 const METRES_PER_DEGREE = 111_195;
 const ZOOM_FACTOR = 4;

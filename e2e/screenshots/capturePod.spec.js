@@ -1,5 +1,5 @@
-import { test } from './fixtures';
 import { createOrder, createPosition } from '../support/api';
+import { test } from './fixtures';
 
 const CONDITIONS_BY_STATE = {
   verified: { position: createPosition(120) },

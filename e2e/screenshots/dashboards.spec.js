@@ -1,5 +1,5 @@
-import { rewriteResponses, test } from './fixtures';
 import { createOrder, createUser, earnPoints } from '../support/api';
+import { rewriteResponses, test } from './fixtures';
 
 const FULL_LENGTH = { isFullLength: true };
 

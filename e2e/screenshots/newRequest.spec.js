@@ -1,5 +1,5 @@
-import { test } from './fixtures';
 import { createPosition } from '../support/api';
+import { test } from './fixtures';
 
 const FULL_LENGTH = { isFullLength: true };
 

@@ -1,5 +1,5 @@
-import { test } from './fixtures';
 import { callApi, createOrder } from '../support/api';
+import { test } from './fixtures';
 
 const FULL_LENGTH = { isFullLength: true };
 const STATUSES_BY_TAB = {

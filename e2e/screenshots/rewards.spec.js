@@ -1,5 +1,5 @@
-import { test } from './fixtures';
 import { earnPoints, redeemForRecharge } from '../support/api';
+import { test } from './fixtures';
 
 test('rewards and redemptions', async ({ app, page, t, openAsDemoUser, saveScreenshot }) => {
   await openAsDemoUser('mistri');

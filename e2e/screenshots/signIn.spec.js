@@ -1,5 +1,5 @@
-import { test } from './fixtures';
 import { createPhone, getSignInCode } from '../support/api';
+import { test } from './fixtures';
 
 test('sign-in', async ({ app, language, t, saveScreenshot }) => {
   const phone = createPhone();

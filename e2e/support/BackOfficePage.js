@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
+import demoOperator from '../../server/dev/demo/operator.json';
 import { createOrder, createPosition } from './api';
 import { API_URL } from './environment';
-import demoOperator from '../../server/dev/demo/operator.json';
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
@@ -40,8 +40,9 @@ class BackOfficePage {
   async submitForm(buttonName, valuesByLabel = {}) {
     const button = this.page.getByRole('button', { name: buttonName, exact: true });
     const form = this.page.locator('form', { has: button });
-    for (const [label, value] of Object.entries(valuesByLabel))
+    for (const [label, value] of Object.entries(valuesByLabel)) {
       await form.getByLabel(label, { exact: true }).fill(value);
+    }
     await button.click();
   }
 }

@@ -12,8 +12,9 @@ async function provideApp(page, provide) {
   const problems = [];
   page.on('pageerror', (error) => problems.push(error.stack));
   page.on('console', (message) => {
-    if (['warning', 'error'].includes(message.type()) && !BROWSER_MESSAGES.test(message.text()))
+    if (['warning', 'error'].includes(message.type()) && !BROWSER_MESSAGES.test(message.text())) {
       problems.push(message.text());
+    }
   });
   await provide(new AppPage(page));
   expect(problems).toEqual([]);

@@ -2,8 +2,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { DatePicker } from './DatePicker';
 import { pressButton } from '../../jest/interactions';
+import { DatePicker } from './DatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

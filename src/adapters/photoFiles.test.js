@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 
-import { photoFiles } from './photoFiles';
 import { clearCacheDirectory } from '../../jest/files';
+import { photoFiles } from './photoFiles';
 
 function saveCachedPhoto(content = 'jpeg bytes') {
   const cachedFile = new File(Paths.cache, 'camera.jpg');

@@ -7,9 +7,9 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
+import { createOrder, createPage, MISTRI } from '../../jest/factories';
 import { persistOptions } from './cachePersistence';
 import { queryClient } from './queryClient';
-import { createOrder, createPage, MISTRI } from '../../jest/factories';
 
 async function cacheQuery(queryKey, data, meta) {
   jest.advanceTimersByTime(1);
@@ -42,8 +42,9 @@ async function restoreCache() {
 beforeEach(() => queryClient.clear());
 
 test('the stored cache stays under 1 MB when nearly all of its text is Hindi', async () => {
-  for (let index = 0; index < 100; index += 1)
+  for (let index = 0; index < 100; index += 1) {
     await cacheQuery(['text', index], 'क'.repeat(10_000));
+  }
 
   expect(Buffer.byteLength(await saveCache())).toBeLessThan(1_000_000);
 });

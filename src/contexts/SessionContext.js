@@ -10,10 +10,10 @@ import {
   useState,
 } from 'react';
 
-import { useAdapters } from './AdaptersContext';
 import { persistOptions } from '../config/cachePersistence';
 import { queryClient } from '../config/queryClient';
 import { setCredentials } from '../services/apiClient';
+import { useAdapters } from './AdaptersContext';
 
 const TOKEN_KEY = 'session-token';
 const HAS_LAUNCHED_KEY = 'has-launched';

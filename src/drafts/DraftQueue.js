@@ -1,9 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { backOff } from 'exponential-backoff';
 
+import { ApiError } from '../services/apiClient';
 import { deleteDraft, readDrafts, writeDraft } from './draftStorage';
 import { sendDraft } from './sendDraft';
-import { ApiError } from '../services/apiClient';
 
 const RETRY_POLICY = { numOfAttempts: 4, startingDelay: 1000 };
 

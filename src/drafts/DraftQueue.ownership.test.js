@@ -1,6 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { readDrafts } from './draftStorage';
 import { api, deferReply, listIdempotencyKeys } from '../../jest/api';
 import {
   addDraft,
@@ -12,6 +11,7 @@ import {
   stopQueue,
 } from '../../jest/drafts';
 import { createError, createOrder } from '../../jest/factories';
+import { readDrafts } from './draftStorage';
 
 let queue;
 

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { readDrafts } from './draftStorage';
 import { api, deferReply, listIdempotencyKeys } from '../../jest/api';
 import {
   addDraft,
@@ -12,6 +11,7 @@ import {
   startQueue,
 } from '../../jest/drafts';
 import { createError, createFieldError, createOrder } from '../../jest/factories';
+import { readDrafts } from './draftStorage';
 
 let queue;
 

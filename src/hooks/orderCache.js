@@ -1,5 +1,5 @@
-import { invalidateResources, queryKeys } from './queryKeys';
 import { STATUSES_BY_TAB } from '../utils/orderStatus';
+import { invalidateResources, queryKeys } from './queryKeys';
 
 export const ACTIVE_ORDER_FILTERS = { status: STATUSES_BY_TAB.active };
 
@@ -54,8 +54,9 @@ export function buildInitialListOptions(queryClient, statuses) {
   if (
     !isActivePageComplete ||
     !statuses?.every((status) => STATUSES_BY_TAB.active.includes(status))
-  )
+  ) {
     return {};
+  }
 
   const items = activePage.items.filter(({ status }) => statuses.includes(status));
   return {

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { queryKeys } from './queryKeys';
 import { getProgramRules, listProducts } from '../services/catalogService';
 import { getProfile } from '../services/profileService';
+import { queryKeys } from './queryKeys';
 
 const meta = { isRequiredOffline: true };
 

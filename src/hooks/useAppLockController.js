@@ -2,11 +2,11 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsInForeground } from './useIsInForeground';
-import { useStoredValue } from './useStoredValue';
 import { useCurrentUser } from '../contexts/AccountContext';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useSession } from '../contexts/SessionContext';
+import { useIsInForeground } from './useIsInForeground';
+import { useStoredValue } from './useStoredValue';
 
 const MAX_BACKGROUND_MS = 5 * 60_000;
 const MAX_FAILURE_COUNT = 3;
@@ -87,8 +87,9 @@ export function useAppLockController() {
     const result = await showPrompt();
     if (result === 'success') await recordSuccess();
     if (result === 'failure') await storeSettings({ isEnabled, failureCount: failureCount + 1 });
-    if (result === 'unavailable')
+    if (result === 'unavailable') {
       await storeSettings({ isEnabled, failureCount: MAX_FAILURE_COUNT });
+    }
   }
 
   return {

@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { getPinCodeArea, listDealers } from '../services/catalogService';
 import { queryKeys } from './queryKeys';
 import { usePagedQuery } from './usePagedQuery';
-import { getPinCodeArea, listDealers } from '../services/catalogService';
 
 export function useDealerList(pinCode, options) {
   return usePagedQuery({

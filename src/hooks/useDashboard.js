@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { queryKeys } from './queryKeys';
 import { getDashboard } from '../services/dashboardService';
+import { queryKeys } from './queryKeys';
 
 export function useDashboard() {
   return useQuery({

@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useSession } from '../contexts/SessionContext';
+import { subscribeToLiveUpdates } from '../services/liveUpdateService';
 import { invalidateResources, LIVE_RESOURCES } from './queryKeys';
 import { useIsInForeground } from './useIsInForeground';
 import { useIsOnline } from './useIsOnline';
-import { useSession } from '../contexts/SessionContext';
-import { subscribeToLiveUpdates } from '../services/liveUpdateService';
 
 /** Refetches what the server reports as changed, while the app is open and online. */
 export function useLiveUpdates() {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useIsInForeground } from './useIsInForeground';
 import { useAdapters } from '../contexts/AdaptersContext';
+import { useIsInForeground } from './useIsInForeground';
 
 const ACCESS_CHECK_INTERVAL_MS = 2000;
 const FIX_TIMEOUT_MS = 20_000;

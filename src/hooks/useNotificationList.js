@@ -1,10 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { invalidateResources, queryKeys } from './queryKeys';
-import { usePagedQuery } from './usePagedQuery';
 import { useCurrentUser } from '../contexts/AccountContext';
 import { listNotifications, markNotificationsRead } from '../services/userNotificationService';
+import { invalidateResources, queryKeys } from './queryKeys';
+import { usePagedQuery } from './usePagedQuery';
 
 /** Lists notifications, and marks them read on unmount, so unread ones stand out until then. */
 export function useNotificationList() {

@@ -1,7 +1,7 @@
+import { useCurrentUser } from '../contexts/AccountContext';
 import { ACTIVE_ORDER_FILTERS } from './orderCache';
 import { useDealerList } from './useCatalog';
 import { useOrderList, useRecentOrders, useWorkList } from './useOrders';
-import { useCurrentUser } from '../contexts/AccountContext';
 
 /** Keeps the lists that Orders, New Request and Capture POD need offline in the cache. */
 export function useOfflinePrefetch() {

@@ -1,12 +1,12 @@
 import { onlineManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import sortBy from 'lodash/sortBy';
 
-import { buildInitialListOptions, storeChangedOrder } from './orderCache';
-import { invalidateResources, queryKeys } from './queryKeys';
-import { usePagedQuery } from './usePagedQuery';
 import { useDraftQueue } from '../contexts/DraftQueueContext';
 import { isRefusal } from '../drafts/DraftQueue';
 import { applyOrderAction, createOrder, getOrder, listOrders } from '../services/orderService';
+import { buildInitialListOptions, storeChangedOrder } from './orderCache';
+import { invalidateResources, queryKeys } from './queryKeys';
+import { usePagedQuery } from './usePagedQuery';
 
 const MAX_PAGE_SIZE = 100;
 

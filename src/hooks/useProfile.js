@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { queryKeys } from './queryKeys';
 import { useDraftQueue } from '../contexts/DraftQueueContext';
 import { useSession } from '../contexts/SessionContext';
 import { createProfile, deleteProfile, updateProfile } from '../services/profileService';
+import { queryKeys } from './queryKeys';
 
 function useProfileMutation(mutationFn) {
   const queryClient = useQueryClient();

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { getProjectTotals, listProjects } from '../services/projectService';
 import { queryKeys } from './queryKeys';
 import { usePagedQuery } from './usePagedQuery';
-import { getProjectTotals, listProjects } from '../services/projectService';
 
 export function useProjectList() {
   return usePagedQuery({ queryKey: queryKeys.projectList, fetchPage: listProjects });

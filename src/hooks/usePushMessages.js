@@ -2,9 +2,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-import { invalidateResources, LIVE_RESOURCES } from './queryKeys';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { registerDevice } from '../services/userNotificationService';
+import { invalidateResources, LIVE_RESOURCES } from './queryKeys';
 
 /** Registers this phone for push, and calls `onTap(data)` when the user taps a message. */
 export function usePushMessages(onTap) {

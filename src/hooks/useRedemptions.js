@@ -1,13 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { invalidateResources, queryKeys } from './queryKeys';
-import { usePagedQuery } from './usePagedQuery';
 import {
   createRedemption,
   getRedemption,
   getRedemptionAllowance,
   listRedemptions,
 } from '../services/redemptionService';
+import { invalidateResources, queryKeys } from './queryKeys';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useRedemptionList() {
   return usePagedQuery({ queryKey: queryKeys.redemptionList, fetchPage: listRedemptions });

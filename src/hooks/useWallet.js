@@ -1,7 +1,7 @@
+import { listTransactions } from '../services/walletService';
 import { queryKeys } from './queryKeys';
 import { useDashboard } from './useDashboard';
 import { usePagedQuery } from './usePagedQuery';
-import { listTransactions } from '../services/walletService';
 
 /** Reads the dashboard's copy of the wallet, so that all screens show one balance. */
 export function useWallet() {

@@ -4,9 +4,9 @@ import 'intl-pluralrules';
 import i18n, { use as addPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { formatNumber } from '../utils/numbers';
 import en from './en.json';
 import hi from './hi.json';
-import { formatNumber } from '../utils/numbers';
 
 addPlugin(initReactI18next).init({
   resources: { en: { translation: en }, hi: { translation: hi } },

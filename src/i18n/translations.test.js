@@ -1,8 +1,8 @@
+import openApi from '../../server/openapi.json';
 import en from './en.json';
 import hi from './hi.json';
 import nativeEn from './native/en.json';
 import nativeHi from './native/hi.json';
-import openApi from '../../server/openapi.json';
 
 const { schemas } = openApi.components;
 

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 
-import { AppLockGate } from './AppLockGate';
-import { DraftQueueProvider } from './DraftQueueProvider';
-import { MainNavigator } from './MainNavigator';
 import { AccountContext } from '../contexts/AccountContext';
 import { useAccountQuery } from '../hooks/useAccountQuery';
 import { saveLanguage } from '../i18n/language';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoading/AccountLoadingScreen';
 import { RoleSetupScreen } from '../screens/auth/RoleSetup/RoleSetupScreen';
+import { AppLockGate } from './AppLockGate';
+import { DraftQueueProvider } from './DraftQueueProvider';
+import { MainNavigator } from './MainNavigator';
 
 /** Loads the account of the current session, then shows Role Setup or the main screens. */
 export function AccountGate() {

@@ -1,8 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { RoleTabs } from './RoleTabs';
-import { renderScreenLayout } from './screenLayout';
 import { SheetHost } from '../components';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
@@ -21,6 +19,8 @@ import { HelpScreen } from '../screens/profile/Help/HelpScreen';
 import { RedeemScreen } from '../screens/rewards/Redeem/RedeemScreen';
 import { RedemptionDetailScreen } from '../screens/rewards/RedemptionDetail/RedemptionDetailScreen';
 import { RedemptionListScreen } from '../screens/rewards/RedemptionList/RedemptionListScreen';
+import { RoleTabs } from './RoleTabs';
+import { renderScreenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator();
 

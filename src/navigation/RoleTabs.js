@@ -1,7 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { renderScreenLayout } from './screenLayout';
-import { TabBar } from './TabBar';
 import { useCurrentUser } from '../contexts/AccountContext';
 import { useOpenRecord } from '../hooks/useOpenRecord';
 import { usePushMessages } from '../hooks/usePushMessages';
@@ -12,6 +10,8 @@ import { OrdersScreen } from '../screens/orders/Orders/OrdersScreen';
 import { ProfileScreen } from '../screens/profile/Profile/ProfileScreen';
 import { RewardsScreen } from '../screens/rewards/Rewards/RewardsScreen';
 import { TierCelebration } from '../screens/rewards/TierCelebration/TierCelebration';
+import { renderScreenLayout } from './screenLayout';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 

@@ -2,11 +2,11 @@ import { useIsRestoring } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
-import { AccountGate } from './AccountGate';
-import { SignInNavigator } from './SignInNavigator';
 import { useSession } from '../contexts/SessionContext';
 import { restoreLanguage } from '../i18n/language';
 import { LanguagePickScreen } from '../screens/auth/LanguagePick/LanguagePickScreen';
+import { AccountGate } from './AccountGate';
+import { SignInNavigator } from './SignInNavigator';
 
 export function RootNavigator() {
   const { token } = useSession();

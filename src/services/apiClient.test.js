@@ -1,6 +1,6 @@
-import { apiClient, setCredentials } from './apiClient';
 import { api, deferReply } from '../../jest/api';
 import { createError } from '../../jest/factories';
+import { apiClient, setCredentials } from './apiClient';
 
 const onUnauthorized = jest.fn();
 

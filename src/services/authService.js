@@ -12,8 +12,9 @@ export async function requestSignInCode({ phone, language }) {
     const response = await apiClient.post('/auth/code', { phone, language });
     return response.data;
   } catch (error) {
-    if (error.code === 'code_resend_too_soon')
+    if (error.code === 'code_resend_too_soon') {
       return { resendAfterSeconds: error.retryAfterSeconds };
+    }
     throw error;
   }
 }

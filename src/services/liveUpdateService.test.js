@@ -1,6 +1,6 @@
-import { subscribeToLiveUpdates } from './liveUpdateService';
 import '../../jest/api';
 import { sockets } from '../../jest/webSockets';
+import { subscribeToLiveUpdates } from './liveUpdateService';
 
 const handlers = { onReady: jest.fn(), onUpdate: jest.fn(), onUnauthorized: jest.fn() };
 let unsubscribe;

@@ -1,3 +1,4 @@
+import cases from '../../test-cases/program-rules.json';
 import {
   formatPhone,
   maskAccountNumber,
@@ -6,7 +7,6 @@ import {
   parsePhone,
   parsePinCode,
 } from './identifiers';
-import cases from '../../test-cases/program-rules.json';
 
 test.each(cases.phone)('the phone "$input" parses to $expected', ({ input, expected }) => {
   expect(parsePhone(input)).toBe(expected);

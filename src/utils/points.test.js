@@ -1,6 +1,6 @@
-import { calculateTierProgress, estimatePoints } from './points';
 import { PROGRAM_RULES } from '../../jest/factories';
 import cases from '../../test-cases/program-rules.json';
+import { calculateTierProgress, estimatePoints } from './points';
 
 test.each(cases.points)(
   '$name earns $expectedPoints points',

@@ -1,5 +1,5 @@
-import { findLocationFlagReason, listExceededLimits, verifyLocation } from './verification';
 import cases from '../../test-cases/program-rules.json';
+import { findLocationFlagReason, listExceededLimits, verifyLocation } from './verification';
 
 const LIMITS = { maxDistanceM: 300, maxAccuracyM: 100 };
 

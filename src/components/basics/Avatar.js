@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { COLORS, RADII, SIZES } from '../../theme';
 import { getInitials } from '../../utils/text';
+import { AppText } from './AppText';
 
 const LARGE_SIZE = 68;
 

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { RADII, SPACING, TONES } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { RADII, SPACING, TONES } from '../../theme';
 
 export function Badge({ icon, label, tone = 'primary' }) {
   const { color, tint } = TONES[tone];

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
 import { RADII, SIZES, TONES } from '../../theme';
+import { Icon } from './Icon';
 
 /** A tinted square or circle around `icon`, or around `children` when there is no icon. */
 export function IconTile({ icon, tone = 'primary', size = SIZES.tile, isRound = false, children }) {

@@ -1,9 +1,9 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { COLORS, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
+import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { color: COLORS.textOnNavy, backgroundColor: COLORS.primary },

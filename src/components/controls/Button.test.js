@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { Button } from './Button';
 import { pressButton } from '../../../jest/interactions';
+import { Button } from './Button';
 
 test('a bold Hindi label has a line height of 1.5', () => {
   render(<Button label="पुष्टि करें" />);

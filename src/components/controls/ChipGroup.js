@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { COLORS, RADII, SIZES, SPACING } from '../../theme';
 import { AppText } from '../basics/AppText';
+import { Touchable } from './Touchable';
 
 /** @param {{options: {value: unknown, label: string}[]}} props */
 export function ChipGroup({ label, options, value, onChange }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
 import { useProgramRules } from '../../contexts/AccountContext';
 import { formatPhone } from '../../utils/identifiers';
 import { startPhoneCall } from '../feedback/phoneCall';
+import { Button } from './Button';
 
 export function HelplineButton({ variant = 'outline' }) {
   const { t } = useTranslation();

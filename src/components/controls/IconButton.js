@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { COLORS, RADII, SIZES } from '../../theme';
 import { Icon } from '../basics/Icon';
+import { Touchable } from './Touchable';
 
 export function IconButton({ icon, label, isOnNavy = false, onPress, children }) {
   return (

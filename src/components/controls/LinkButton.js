@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { COLORS, SIZES } from '../../theme';
 import { AppText } from '../basics/AppText';
+import { Touchable } from './Touchable';
 
 export function LinkButton({ label, color = COLORS.primary, onPress }) {
   return (

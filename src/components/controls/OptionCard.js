@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { COLORS, RADII, SHADOWS, SPACING } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { ListRow } from '../layout/ListRow';
+import { Touchable } from './Touchable';
 
 /** A radio button in the shape of a card. Other props go to its ListRow. */
 export function OptionCard({ isSelected, onPress, ...rowProps }) {

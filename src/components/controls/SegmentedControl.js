@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { COLORS, RADII, SIZES, SPACING } from '../../theme';
 import { FittedText } from '../basics/AppText';
+import { Touchable } from './Touchable';
 
 /**
  * In a row, pass `isInline`: Yoga gives the parent of growing children the whole width of the row.

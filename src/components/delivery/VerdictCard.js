@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DistanceDiagram } from './DistanceDiagram';
 import { useProgramRules } from '../../contexts/AccountContext';
 import { COLORS, SPACING, TONES } from '../../theme';
 import { formatDistance } from '../../utils/distance';
@@ -10,6 +9,7 @@ import { AppText } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
+import { DistanceDiagram } from './DistanceDiagram';
 
 function Measurement({ label, value, isWithinLimit }) {
   return (

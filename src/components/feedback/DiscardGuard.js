@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Sheet } from './Sheet';
 import { Button } from '../controls/Button';
+import { Sheet } from './Sheet';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 const SAVED_ACTION_TYPES = ['REPLACE', 'POP_TO'];

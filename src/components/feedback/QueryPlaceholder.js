@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from './EmptyState';
-import { SkeletonCards } from './Skeleton';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button } from '../controls/Button';
+import { EmptyState } from './EmptyState';
+import { SkeletonCards } from './Skeleton';
 
 export function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();

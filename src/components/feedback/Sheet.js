@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRegisterSheet } from './SheetHost';
 import { useIsVisible } from '../../contexts/VisibilityContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { COLORS, RADII, SPACING } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { IconTile } from '../basics/IconTile';
 import { Button } from '../controls/Button';
+import { useRegisterSheet } from './SheetHost';
 
 // The library's default backdrop, background and handle have English accessibility labels.
 function SheetBackdrop(props) {

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import { Linking } from 'react-native';
 
-import { showErrorToast } from './toasts';
 import { formatPhone } from '../../utils/identifiers';
+import { showErrorToast } from './toasts';
 
 /** Opens the dialler. A device without one shows the number instead. */
 export function startPhoneCall(phone) {

@@ -1,8 +1,8 @@
 import { render } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { Field } from './Field';
 import { flushUpdates } from '../../../jest/interactions';
+import { Field } from './Field';
 
 test('screen readers announce an error', async () => {
   render(<Field label="Quantity" error="Enter the quantity" />);

@@ -1,8 +1,8 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorText } from './Field';
 import { Button } from '../controls/Button';
+import { ErrorText } from './Field';
 
 /**
  * Submits the enclosing form. After a failed request it shows the cause and offers Retry.

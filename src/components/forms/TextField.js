@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Field } from './Field';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { COLORS, MAX_FONT_SCALE, RADII, SIZES, SPACING, TEXT_STYLES } from '../../theme';
 import { AppText } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
 import { Touchable } from '../controls/Touchable';
+import { Field } from './Field';
 
 const MIN_ACCESSORY_ROW_WIDTH = 300;
 

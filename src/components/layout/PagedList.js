@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRefreshControl } from './useRefreshControl';
 import { COLORS, SPACING } from '../../theme';
 import { ErrorState, QueryPlaceholder } from '../feedback/QueryPlaceholder';
+import { useRefreshControl } from './useRefreshControl';
 
 /** Gives part of a PagedList's header the margins of the list's items. */
 export function ListSection({ children }) {

@@ -4,9 +4,9 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { SPACING } from '../../theme';
 import { FooterHeightContext } from './Screen';
 import { useRefreshControl } from './useRefreshControl';
-import { SPACING } from '../../theme';
 
 // The height that stays visible above a view that is scrolled to.
 const SCROLL_MARGIN = 180;

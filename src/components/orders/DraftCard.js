@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { OrderLinesRow } from './OrderRow';
 import { useProducts } from '../../contexts/AccountContext';
 import { useDraftQueue } from '../../contexts/DraftQueueContext';
 import { useDraftEntries } from '../../hooks/useDrafts';
@@ -18,6 +17,7 @@ import { ErrorText } from '../forms/Field';
 import { Card } from '../layout/Card';
 import { Row } from '../layout/Row';
 import { RibbedProgressBar } from '../points/RibbedProgressBar';
+import { OrderLinesRow } from './OrderRow';
 
 function DiscardDraftButton({ draft }) {
   const { t } = useTranslation();
@@ -55,8 +55,9 @@ function DraftRemedyButton({ draft, status }) {
     else navigation.navigate('NewRequest', { draft });
   }
 
-  if (status === 'failed')
+  if (status === 'failed') {
     return <Button isCompact label={t('common.retry')} onPress={draftQueue.retryDrafts} />;
+  }
   // No edit helps a POD whose order has moved on.
   return status === 'refused' && draft.refusal.code !== 'order_changed' ? (
     <Button isCompact label={t('common.edit')} onPress={editDraft} />

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ProductArtwork } from './ProductArtwork';
 import { useCurrentUser } from '../../contexts/AccountContext';
 import { Button } from '../controls/Button';
 import { EmptyState } from '../feedback/EmptyState';
+import { ProductArtwork } from './ProductArtwork';
 
 export function NewRequestButton({ projectName }) {
   const { t } = useTranslation();

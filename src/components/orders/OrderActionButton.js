@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OrderActionSheet } from './OrderActionSheet';
 import { useOrderAction } from '../../hooks/useOrders';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button } from '../controls/Button';
 import { showErrorToast, showSuccessToast } from '../feedback/toasts';
+import { OrderActionSheet } from './OrderActionSheet';
 
 const ACTIONS_WITHOUT_SHEET = ['accept', 'confirm'];
 

@@ -1,9 +1,9 @@
-import { ProductTile } from './ProductArtwork';
 import { useOrderTexts } from '../../hooks/useOrderTexts';
 import { formatQuantity } from '../../utils/quantity';
 import { AppText } from '../basics/AppText';
 import { DividedCard } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
+import { ProductTile } from './ProductArtwork';
 
 /** @param {{lines: {productLine: string, spec?: string, quantityKg: number}[]}} props */
 export function OrderLinesCard({ lines }) {

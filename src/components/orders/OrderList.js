@@ -1,8 +1,8 @@
-import { OrderProgress } from './OrderProgress';
-import { OrderRow } from './OrderRow';
 import { useOpenOrder } from '../../hooks/useOpenRecord';
 import { Card } from '../layout/Card';
 import { PagedList } from '../layout/PagedList';
+import { OrderProgress } from './OrderProgress';
+import { OrderRow } from './OrderRow';
 
 function OrderCard({ order }) {
   const openOrder = useOpenOrder();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ProductTile } from './ProductArtwork';
 import { useOrderTexts } from '../../hooks/useOrderTexts';
 import { joinParts } from '../../utils/text';
 import { ListRow } from '../layout/ListRow';
+import { ProductTile } from './ProductArtwork';
 
 /** A ListRow with the picture and description of order lines. */
 export function OrderLinesRow({ lines, ...rowProps }) {

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RibbedProgressBar } from './RibbedProgressBar';
-import { TierBadge } from './TierBadge';
 import { useProgramRules } from '../../contexts/AccountContext';
 import { COLORS, SPACING } from '../../theme';
 import { formatNumber, formatRupees } from '../../utils/numbers';
@@ -10,6 +8,8 @@ import { calculateTierProgress } from '../../utils/points';
 import { joinParts } from '../../utils/text';
 import { AppText, Caption } from '../basics/AppText';
 import { SkeletonLine } from '../feedback/Skeleton';
+import { RibbedProgressBar } from './RibbedProgressBar';
+import { TierBadge } from './TierBadge';
 
 function WalletSkeleton({ isOnNavy }) {
   return (

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CODE_LENGTH, CodeInput } from './CodeInput';
 import {
   AppText,
   Button,
@@ -21,6 +20,7 @@ import { COLORS } from '../../../theme';
 import { formatCountdown } from '../../../utils/dates';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { formatPhone } from '../../../utils/identifiers';
+import { CODE_LENGTH, CodeInput } from './CodeInput';
 
 export function CodeEntryScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import OtpTextInput from 'react-native-otp-textinput';
 
-import { styles } from './styles';
 import { COLORS } from '../../../theme';
 import { extractDigits } from '../../../utils/identifiers';
+import { styles } from './styles';
 
 export const CODE_LENGTH = 6;
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { styles } from './styles';
 import {
   Badge,
   Button,
@@ -19,6 +18,7 @@ import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { formatDateTime } from '../../../utils/dates';
 import { ORDER_STATUSES } from '../../../utils/orderStatus';
 import { REDEMPTION_STATES } from '../../../utils/redemptions';
+import { styles } from './styles';
 
 const APPEARANCE_BY_TYPE = {
   ...Object.fromEntries(

@@ -35,8 +35,9 @@ function Projects({ projects, projectCount }) {
 function RecentPoints({ transactions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (transactions.length === 0)
+  if (transactions.length === 0) {
     return <EarningGuide earningStep={t('dashboard.guide.requesterStep')} />;
+  }
   return (
     <>
       <SectionHeader

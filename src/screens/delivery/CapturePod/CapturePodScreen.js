@@ -2,7 +2,6 @@ import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PodForm } from './PodForm';
 import {
   Button,
   EmptyState,
@@ -13,6 +12,7 @@ import {
 } from '../../../components';
 import { useAdapters } from '../../../contexts/AdaptersContext';
 import { useIsInForeground } from '../../../hooks/useIsInForeground';
+import { PodForm } from './PodForm';
 
 /** Prompts on mount, and re-reads a denied permission when the user returns from Settings. */
 function useCameraPermission() {

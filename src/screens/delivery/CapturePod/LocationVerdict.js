@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { styles } from './styles';
-import { MAX_PHOTO_COUNT } from './usePodCapture';
 import { Caption, LocationRemedyButton, Notice, VerdictCard } from '../../../components';
 import { COLORS } from '../../../theme';
+import { styles } from './styles';
+import { MAX_PHOTO_COUNT } from './usePodCapture';
 
 const TONES_BY_STATE = { locating: 'primary', verified: 'success', mock_location: 'danger' };
 

@@ -4,10 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { LocationVerdict } from './LocationVerdict';
-import { styles } from './styles';
-import { usePodCapture } from './usePodCapture';
-import { Viewfinder } from './Viewfinder';
 import {
   Button,
   ConnectionBanner,
@@ -25,6 +21,10 @@ import { useProgramRules } from '../../../contexts/AccountContext';
 import { useAdapters } from '../../../contexts/AdaptersContext';
 import { useSavePodDraft } from '../../../hooks/useDrafts';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../../../utils/validation';
+import { LocationVerdict } from './LocationVerdict';
+import { styles } from './styles';
+import { usePodCapture } from './usePodCapture';
+import { Viewfinder } from './Viewfinder';
 
 function getSubmitLabelKey(order, { photos, locationState }) {
   if (photos.length === 0) return 'capturePod.photoFirst';

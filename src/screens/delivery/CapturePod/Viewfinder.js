@@ -6,12 +6,12 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { downsizePhoto } from './downsizePhoto';
-import { styles } from './styles';
-import { MAX_PHOTO_COUNT } from './usePodCapture';
 import { AppText, IconButton, showErrorToast, Touchable } from '../../../components';
 import { useIsVisible } from '../../../contexts/VisibilityContext';
 import { COLORS, GRADIENTS } from '../../../theme';
+import { downsizePhoto } from './downsizePhoto';
+import { styles } from './styles';
+import { MAX_PHOTO_COUNT } from './usePodCapture';
 
 const MIN_HEIGHT = 256;
 // The height that the verdict, the note and the footer need below the viewfinder.

@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 
-import { downsizePhoto } from './downsizePhoto';
 import { encoder } from '../../../../jest/mocks/expoImageManipulator';
+import { downsizePhoto } from './downsizePhoto';
 
 function listEncodings() {
   return encoder.getByteCount.mock.calls.flat();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { RequestCard } from './RequestCard';
 import { NoOrdersState, PagedList, Screen, ScreenHeader } from '../../../components';
 import { useOrderList } from '../../../hooks/useOrders';
+import { RequestCard } from './RequestCard';
 
 export function IncomingRequestsScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { styles } from './styles';
 import {
   Badge,
   Caption,
@@ -17,6 +16,7 @@ import { useOrderTexts } from '../../../hooks/useOrderTexts';
 import { COLORS } from '../../../theme';
 import { countDaysUntil, formatDay } from '../../../utils/dates';
 import { joinParts } from '../../../utils/text';
+import { styles } from './styles';
 
 function DetailLine({ icon, text, children }) {
   return (

@@ -3,13 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { DealerStep } from './dealer/DealerStep';
-import { RequestFooter } from './RequestFooter';
-import { SitePicker } from './site/SitePicker';
-import { SiteStep } from './site/SiteStep';
-import { SteelStep } from './steel/SteelStep';
-import { styles } from './styles';
-import { STEPS, useRequestForm } from './useRequestForm';
 import {
   DiscardGuard,
   OverlayHost,
@@ -21,6 +14,13 @@ import {
 } from '../../../components';
 import { useRefetchProducts } from '../../../hooks/useCatalog';
 import { parsePinCode } from '../../../utils/identifiers';
+import { DealerStep } from './dealer/DealerStep';
+import { RequestFooter } from './RequestFooter';
+import { SitePicker } from './site/SitePicker';
+import { SiteStep } from './site/SiteStep';
+import { SteelStep } from './steel/SteelStep';
+import { styles } from './styles';
+import { STEPS, useRequestForm } from './useRequestForm';
 
 export function NewRequestScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { resolveLine } from './requestValues';
-import { styles } from './styles';
 import { AppText, Button, Caption, ErrorText, Row } from '../../../components';
 import { useProducts, useProgramRules } from '../../../contexts/AccountContext';
 import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useWallet } from '../../../hooks/useWallet';
 import { estimatePoints, findTierRule } from '../../../utils/points';
+import { resolveLine } from './requestValues';
+import { styles } from './styles';
 
 /** The points for the typed quantities or, before there are any, for one tonne. */
 function PointsEstimate({ lines }) {

@@ -1,6 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
+import { useForm } from '../../../components';
+import { useCurrentUser, useProducts, useProgramRules } from '../../../contexts/AccountContext';
+import { useSubmitRequest } from '../../../hooks/useOrders';
 import { createRequestSchema } from './requestSchema';
 import {
   buildRequest,
@@ -9,9 +12,6 @@ import {
   createEmptyValues,
   mapServerField,
 } from './requestValues';
-import { useForm } from '../../../components';
-import { useCurrentUser, useProducts, useProgramRules } from '../../../contexts/AccountContext';
-import { useSubmitRequest } from '../../../hooks/useOrders';
 
 export const STEPS = [
   { name: 'steel', fields: ['lines'] },

@@ -2,12 +2,12 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { styles } from './styles';
 import { Icon, Notice, Row, Touchable, VerdictCard } from '../../../components';
 import { useProgramRules } from '../../../contexts/AccountContext';
 import { COLORS } from '../../../theme';
 import { formatDistance } from '../../../utils/distance';
 import { findLocationFlagReason } from '../../../utils/verification';
+import { styles } from './styles';
 
 // The server writes this note on a POD that has no position and no typed note.
 const NO_LOCATION_NOTE = 'location unavailable';

@@ -17,8 +17,9 @@ const ACTION_ORDER = [
 
 /** Returns the order's `allowedActions`, or else what the user can do next outside the order. */
 export function listFooterActions(order) {
-  if (order.allowedActions.length > 0)
+  if (order.allowedActions.length > 0) {
     return ACTION_ORDER.filter((action) => order.allowedActions.includes(action));
+  }
   if (order.status === 'flagged') return ['call_helpline'];
   return getReaderSide(order) === 'requester' && !isOrderActive(order) ? ['order_again'] : [];
 }

@@ -1,14 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CounterpartyCard } from './CounterpartyCard';
-import { DeliveryProof, listPhotoSources } from './DeliveryProof';
-import { listFooterActions, OrderActions } from './OrderActions';
-import { OrderLines } from './OrderLines';
-import { AwardedPoints, EstimatedPoints } from './OrderPoints';
-import { SiteDetails } from './SiteDetails';
-import { StatusCard } from './StatusCard';
-import { Timeline } from './Timeline';
 import {
   DraftCard,
   OverlayHost,
@@ -20,6 +12,14 @@ import {
 } from '../../../components';
 import { usePodDraftEntry } from '../../../hooks/useDrafts';
 import { useOrder } from '../../../hooks/useOrders';
+import { CounterpartyCard } from './CounterpartyCard';
+import { DeliveryProof, listPhotoSources } from './DeliveryProof';
+import { listFooterActions, OrderActions } from './OrderActions';
+import { OrderLines } from './OrderLines';
+import { AwardedPoints, EstimatedPoints } from './OrderPoints';
+import { SiteDetails } from './SiteDetails';
+import { StatusCard } from './StatusCard';
+import { Timeline } from './Timeline';
 
 /** `detail` is undefined while only the summary from a list is known. */
 function OrderSections({ order, detail, draftEntry, onOpenPhoto }) {

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { styles } from './styles';
 import {
   AppText,
   Caption,
@@ -17,6 +16,7 @@ import { useOrderTexts } from '../../../hooks/useOrderTexts';
 import { COLORS } from '../../../theme';
 import { formatNumber, formatSignedNumber } from '../../../utils/numbers';
 import { isOrderActive } from '../../../utils/orderStatus';
+import { styles } from './styles';
 
 function PointsCalculation({ points: { lines, basePoints, tier, multiplier, totalPoints } }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { styles } from './styles';
 import { AppText, Caption, Card, Icon, SectionHeader } from '../../../components';
 import { COLORS, TONES } from '../../../theme';
 import { formatDateTime } from '../../../utils/dates';
 import { isOrderActive, ORDER_STATUSES, ORDER_STEPS } from '../../../utils/orderStatus';
 import { translateReason } from '../../../utils/suggestedReasons';
+import { styles } from './styles';
 
 function getMarker({ status, createdAt }) {
   if (!createdAt) return { icon: 'circle-outline', color: COLORS.borderStrong };

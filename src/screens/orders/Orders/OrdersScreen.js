@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { styles } from './styles';
 import {
   DraftCards,
   EmptyState,
@@ -16,6 +15,7 @@ import {
 import { useDraftEntries } from '../../../hooks/useDrafts';
 import { useOrderList } from '../../../hooks/useOrders';
 import { STATUSES_BY_TAB } from '../../../utils/orderStatus';
+import { styles } from './styles';
 
 function EmptyTab({ tab }) {
   const { t } = useTranslation();

@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppLockRow } from './AppLockRow';
-import { LanguageRow } from './LanguageRow';
-import { SignOutRow } from './SignOutRow';
-import { styles } from './styles';
 import {
   AppText,
   Avatar,
@@ -23,6 +19,10 @@ import { useWallet } from '../../../hooks/useWallet';
 import { COLORS } from '../../../theme';
 import { formatPhone } from '../../../utils/identifiers';
 import { joinParts } from '../../../utils/text';
+import { AppLockRow } from './AppLockRow';
+import { LanguageRow } from './LanguageRow';
+import { SignOutRow } from './SignOutRow';
+import { styles } from './styles';
 
 function ProfileHero() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { formatAmount, parseAmount } from './redemptionForm';
 import { ChipGroup, FormTextField, SegmentedControl } from '../../../components';
 import { useProgramRules } from '../../../contexts/AccountContext';
 import { formatRupees } from '../../../utils/numbers';
+import { formatAmount, parseAmount } from './redemptionForm';
 
 export function AmountField({ balance }) {
   const { t } = useTranslation();

@@ -24,8 +24,9 @@ export function DetailFields({ kind }) {
   const { t } = useTranslation();
   const { mobileOperators, voucherBrands } = useProgramRules().redemption;
 
-  if (kind === 'voucher')
+  if (kind === 'voucher') {
     return <ChoiceField name="brand" choices={voucherBrands} hint={t('redeem.voucherHint')} />;
+  }
   if (kind === 'recharge') {
     return (
       <>

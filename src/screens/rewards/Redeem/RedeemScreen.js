@@ -4,16 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lazy } from 'yup';
 
-import { AmountField } from './AmountField';
-import { ConfirmRedemptionSheet } from './ConfirmRedemptionSheet';
-import { DetailFields } from './DetailFields';
-import { findBlocker, RedeemBlocker } from './RedeemBlocker';
-import {
-  buildRedemption,
-  createInitialValues,
-  createRedemptionSchema,
-  mapServerField,
-} from './redemptionForm';
 import {
   Caption,
   DiscardGuard,
@@ -33,6 +23,16 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useCreateRedemption, useRedemptionAllowance } from '../../../hooks/useRedemptions';
 import { useWallet } from '../../../hooks/useWallet';
 import { isSameRedemption } from '../../../utils/redemptions';
+import { AmountField } from './AmountField';
+import { ConfirmRedemptionSheet } from './ConfirmRedemptionSheet';
+import { DetailFields } from './DetailFields';
+import { findBlocker, RedeemBlocker } from './RedeemBlocker';
+import {
+  buildRedemption,
+  createInitialValues,
+  createRedemptionSchema,
+  mapServerField,
+} from './redemptionForm';
 
 export function RedeemScreen({ navigation }) {
   const { t } = useTranslation();
@@ -60,9 +60,9 @@ export function RedeemScreen({ navigation }) {
     createRedemption.mutate(redemptionToConfirm, {
       onSuccess: (redemption) => {
         // After a lost response, the idempotency key returns the earlier attempt's redemption.
-        if (isSameRedemption(redemption, redemptionToConfirm))
+        if (isSameRedemption(redemption, redemptionToConfirm)) {
           showSuccessToast(t('redeem.created'));
-        else showErrorToast(t('redeem.earlierAttemptSucceeded'));
+        } else showErrorToast(t('redeem.earlierAttemptSucceeded'));
         navigation.replace('RedemptionDetail', { redemptionId: redemption.id });
       },
       onError: (error) => {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { styles } from './styles';
 import { AppText, Divider, TransactionRow } from '../../../components';
 import { formatMonth } from '../../../utils/dates';
+import { styles } from './styles';
 
 /** One row of a month's card. `newer` and `older` are its neighbours in the list, if any. */
 export function HistoryItem({ transaction, newer, older }) {

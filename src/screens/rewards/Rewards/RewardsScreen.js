@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { HistoryItem } from './HistoryItem';
-import { styles } from './styles';
-import { TierLadder } from './TierLadder';
 import {
   Button,
   Card,
@@ -19,6 +16,9 @@ import {
 } from '../../../components';
 import { useTransactionList, useWallet } from '../../../hooks/useWallet';
 import { COLORS } from '../../../theme';
+import { HistoryItem } from './HistoryItem';
+import { styles } from './styles';
+import { TierLadder } from './TierLadder';
 
 export function RewardsScreen({ navigation }) {
   const { t } = useTranslation();

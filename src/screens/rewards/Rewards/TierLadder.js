@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { styles } from './styles';
 import { Caption, Card, FittedText, TierMedal } from '../../../components';
 import { useProgramRules } from '../../../contexts/AccountContext';
 import { formatNumber } from '../../../utils/numbers';
+import { styles } from './styles';
 
 export function TierLadder({ currentTier }) {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { BounceIn } from 'react-native-reanimated';
 
-import { styles } from './styles';
 import { NavyPanel, Sheet, TierBadge, TierMedal } from '../../../components';
 import { useCurrentUser, useProgramRules } from '../../../contexts/AccountContext';
 import { useStoredValue } from '../../../hooks/useStoredValue';
 import { useWallet } from '../../../hooks/useWallet';
 import { findTierRule } from '../../../utils/points';
+import { styles } from './styles';
 
 /**
  * Celebrates a tier above the last one that the user has seen on this phone. It waits for the
