@@ -1,12 +1,7 @@
 import { callApi, createOrder, listOrders, SITE_PIN } from '../support/api';
 import { expect, test } from '../support/fixtures';
 
-test('a request appears in Active and reaches the dealer live', async ({
-  app,
-  secondApp: dealerApp,
-  mistri,
-  dealer,
-}) => {
+test('a request reaches the dealer live', async ({ app, secondApp: dealerApp, mistri, dealer }) => {
   await dealerApp.openApp(dealer);
   await dealerApp.tapTab('Requests');
   await expect(dealerApp.getText('No new requests')).toBeVisible();
@@ -16,6 +11,15 @@ test('a request appears in Active and reaches the dealer live', async ({
   await app.tapButton('Send request');
 
   await expect(dealerApp.getText('Rebar 12 mm · 2 t')).toBeVisible();
+});
+
+test('a request appears in Active', async ({ app, mistri, dealer }) => {
+  await app.openApp(mistri);
+  await app.fillRequest(dealer);
+
+  await app.tapButton('Send request');
+
+  await expect(app.getText('Waiting for the dealer to accept')).toBeVisible();
   await app.tapButton('Back');
   await app.tapTab('Orders');
   await expect(app.getButton(/Rebar 12 mm.*Requested/)).toBeVisible();

@@ -3,36 +3,43 @@ import { invalidateResources, queryKeys } from './queryKeys';
 
 export const ACTIVE_ORDER_FILTERS = { status: STATUSES_BY_TAB.active };
 
+function replaceOrder(orders, changedOrder) {
+  return orders.map((order) => (order.id === changedOrder.id ? changedOrder : order));
+}
+
 function omitOrder(orders, orderId) {
   return orders?.filter(({ id }) => id !== orderId);
 }
 
+/** Edits a query's data, if it has any. The connection banner still shows the time of its fetch. */
+function updateCachedData(queryClient, queryKey, updateData) {
+  const state = queryClient.getQueryState(queryKey);
+  if (!state?.data) return;
+  queryClient.setQueryData(queryKey, updateData, { updatedAt: state.dataUpdatedAt });
+}
+
 function updateCachedLists(queryClient, order) {
-  for (const [queryKey, data] of queryClient.getQueriesData({ queryKey: queryKeys.orderLists })) {
-    if (!data) continue;
+  for (const [queryKey] of queryClient.getQueriesData({ queryKey: queryKeys.orderLists })) {
     const filters = queryKey.at(-1);
     const stillMatches = filters.status?.includes(order.status) ?? true;
-    const pages = data.pages.map(({ items, nextCursor }) => ({
-      items: stillMatches
-        ? items.map((item) => (item.id === order.id ? order : item))
-        : omitOrder(items, order.id),
-      nextCursor,
+    const updatePage = (page) => ({
+      ...page,
+      items: stillMatches ? replaceOrder(page.items, order) : omitOrder(page.items, order.id),
+    });
+    updateCachedData(queryClient, queryKey, (data) => ({
+      ...data,
+      pages: data.pages.map(updatePage),
     }));
-    queryClient.setQueryData(queryKey, { ...data, pages });
   }
 }
 
 function removeFromDashboard(queryClient, orderId) {
-  queryClient.setQueryData(
-    queryKeys.dashboard,
-    (dashboard) =>
-      dashboard && {
-        ...dashboard,
-        awaitingConfirmation: omitOrder(dashboard.awaitingConfirmation, orderId),
-        awaitingProof: omitOrder(dashboard.awaitingProof, orderId),
-        toDispatch: omitOrder(dashboard.toDispatch, orderId),
-      },
-  );
+  updateCachedData(queryClient, queryKeys.dashboard, (dashboard) => ({
+    ...dashboard,
+    awaitingConfirmation: omitOrder(dashboard.awaitingConfirmation, orderId),
+    awaitingProof: omitOrder(dashboard.awaitingProof, orderId),
+    toDispatch: omitOrder(dashboard.toDispatch, orderId),
+  }));
 }
 
 /**
@@ -51,12 +58,8 @@ export function buildInitialListOptions(queryClient, statuses) {
   const activeState = queryClient.getQueryState(queryKeys.orderList(ACTIVE_ORDER_FILTERS));
   const activePage = activeState?.data?.pages[0];
   const isActivePageComplete = activePage?.nextCursor === null;
-  if (
-    !isActivePageComplete ||
-    !statuses?.every((status) => STATUSES_BY_TAB.active.includes(status))
-  ) {
-    return {};
-  }
+  const areStatusesActive = statuses?.every((status) => STATUSES_BY_TAB.active.includes(status));
+  if (!isActivePageComplete || !areStatusesActive) return {};
 
   const items = activePage.items.filter(({ status }) => statuses.includes(status));
   return {

@@ -46,7 +46,13 @@ test('a failed prompt leaves the offer open', async () => {
   expect(screen.getByText(OFFER_TITLE)).toBeOnTheScreen();
 });
 
-test('a phone without biometrics gets no offer, and Profile says why', async () => {
+test('a phone without biometrics gets no offer', async () => {
+  await signInWithAvailability('no_hardware');
+
+  expect(screen.getByText(HOME_TITLE)).toBeOnTheScreen();
+});
+
+test('Profile says why a phone without biometrics has no lock', async () => {
   await signInWithAvailability('no_hardware');
 
   await pressTab('Profile');

@@ -84,6 +84,13 @@ describe('a request made after an offline cold start', () => {
       expect(screen.getByText('The date has passed. Choose today or later.')).toBeOnTheScreen();
     });
 
+    test('is sent for today after Edit', async () => {
+      await pressButton('Edit');
+      await sendRequest();
+
+      expect(listRequestBodies('post', '/orders')[1].preferredDate).toBe('2027-03-13');
+    });
+
     test('is replaced by the order after Edit', async () => {
       acceptOrders();
 
@@ -91,7 +98,6 @@ describe('a request made after an offline cold start', () => {
       await sendRequest();
       await pressButton('Back');
 
-      expect(listRequestBodies('post', '/orders')[1].preferredDate).toBe('2027-03-13');
       expect(screen.queryByText('Draft')).not.toBeOnTheScreen();
     });
   });
@@ -126,8 +132,11 @@ describe('a request made online', () => {
       await signInWithCode();
     });
 
-    test('is neither shown to that user nor sent', () => {
+    test('is not shown to that user', () => {
       expect(screen.queryByText('Draft')).not.toBeOnTheScreen();
+    });
+
+    test('is not sent by that user', () => {
       expect(listRequestBodies('post', '/orders')).toEqual([]);
     });
 

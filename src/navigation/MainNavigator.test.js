@@ -193,15 +193,25 @@ describe('a push message', () => {
   });
 });
 
-test('a push about another order closes the Decline sheet of the open order', async () => {
-  const orders = [createIncomingOrder(), createIncomingOrder({ id: 'order-2', orderNumber: 1002 })];
-  await launchSignedIn({ user: DEALER, orders });
-  await tapPushMessage({ orderId: 'order-2' });
-  await pressAndroidBack();
-  await tapPushMessage({ orderId: 'order-1' });
-  await pressButton('Decline');
+describe('a push about another order, tapped over the Decline sheet', () => {
+  beforeEach(async () => {
+    const orders = [
+      createIncomingOrder(),
+      createIncomingOrder({ id: 'order-2', orderNumber: 1002 }),
+    ];
+    await launchSignedIn({ user: DEALER, orders });
+    await tapPushMessage({ orderId: 'order-2' });
+    await pressAndroidBack();
+    await tapPushMessage({ orderId: 'order-1' });
+    await pressButton('Decline');
+    await tapPushMessage({ orderId: 'order-2' });
+  });
 
-  await tapPushMessage({ orderId: 'order-2' });
+  test('closes the sheet', () => {
+    expect(screen.queryByText(/Decline order/)).not.toBeOnTheScreen();
+  });
 
-  expect(screen.queryByText(/Decline order/)).not.toBeOnTheScreen();
+  test('does not say "This order changed"', () => {
+    expect(screen.queryByText(/This order changed/)).not.toBeOnTheScreen();
+  });
 });

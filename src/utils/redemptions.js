@@ -25,13 +25,13 @@ export function getRedemptionState({ status, requiresReview }) {
   return status === 'pending' && requiresReview ? 'held' : status;
 }
 
-/** Compares a request body with a stored redemption, whose account number is masked. */
-export function isSameRedemption(first, second) {
-  const extractTerms = ({ kind, points, details }) => ({
-    kind,
-    points,
-    ...details,
-    accountNumber: details.accountNumber?.slice(-4),
-  });
-  return isEqual(extractTerms(first), extractTerms(second));
+/** Omits what the server rewrites: it cleans `accountHolder` and masks `accountNumber`. */
+function getComparableFields({ kind, points, details }) {
+  const { mobileOperator, phone, brand, ifsc, accountNumber } = details;
+  return [kind, points, mobileOperator, phone, brand, ifsc, accountNumber?.slice(-4)];
+}
+
+/** True when `redemption` pays the amount of `requestBody` to the same destination. */
+export function isSameRedemption(redemption, requestBody) {
+  return isEqual(getComparableFields(redemption), getComparableFields(requestBody));
 }

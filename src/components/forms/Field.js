@@ -1,10 +1,10 @@
 import { use, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { ScrollToViewContext } from '../../contexts/ScreenContext';
 import { COLORS, SPACING } from '../../theme';
 import { AppText, Caption } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
-import { ScrollToViewContext } from '../layout/ScrollContent';
 
 export function ErrorText({ ref, message }) {
   useEffect(() => {

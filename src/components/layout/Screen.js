@@ -1,40 +1,41 @@
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FooterHeightContext, ScreenRefContext } from '../../contexts/ScreenContext';
 import { useIsVisible } from '../../contexts/VisibilityContext';
 import { COLORS, SPACING } from '../../theme';
-
-/** Tells ScrollContent how much of it the footer covers while the keyboard is open. */
-export const FooterHeightContext = createContext(0);
 
 /** Keeps `children` below the status bar, and `footer` above the keyboard and the home bar. */
 export function Screen({ hasHero = false, footer, children }) {
   const isVisible = useIsVisible();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const screenRef = useRef(null);
 
   return (
-    <View style={styles.screen}>
-      {isVisible ? <StatusBar style={hasHero ? 'light' : 'dark'} /> : null}
-      <View style={[{ height: insets.top }, hasHero && styles.heroStatusBar]} />
-      <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
-      {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          style={[styles.footer, { paddingBottom: insets.bottom }]}
-        >
-          <View
-            style={styles.footerContent}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    <ScreenRefContext value={screenRef}>
+      <View ref={screenRef} style={styles.screen}>
+        {isVisible ? <StatusBar style={hasHero ? 'light' : 'dark'} /> : null}
+        <View style={[{ height: insets.top }, hasHero && styles.heroStatusBar]} />
+        <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+        {footer ? (
+          <KeyboardStickyView
+            offset={{ opened: insets.bottom }}
+            style={[styles.footer, { paddingBottom: insets.bottom }]}
           >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      ) : null}
-    </View>
+            <View
+              style={styles.footerContent}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        ) : null}
+      </View>
+    </ScreenRefContext>
   );
 }
 

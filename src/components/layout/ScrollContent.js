@@ -1,18 +1,15 @@
-import { createContext, use, useRef } from 'react';
+import { use, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { FooterHeightContext, ScrollToViewContext } from '../../contexts/ScreenContext';
 import { SPACING } from '../../theme';
-import { FooterHeightContext } from './Screen';
 import { useRefreshControl } from './useRefreshControl';
 
 // The height that stays visible above a view that is scrolled to.
 const SCROLL_MARGIN = 180;
-
-/** Holds a function that scrolls to a view. Of several calls at once, the first counts. */
-export const ScrollToViewContext = createContext(null);
 
 /** The scrolling body of a Screen. `hero` scrolls with `children`, but has no margin. */
 export function ScrollContent({ hero, isDisabled = false, onRefresh, children }) {

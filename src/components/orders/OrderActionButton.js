@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenRefContext } from '../../contexts/ScreenContext';
 import { useOrderAction } from '../../hooks/useOrders';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button } from '../controls/Button';
@@ -14,10 +15,13 @@ export function OrderActionButton({ order, action, ...buttonProps }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const mutation = useOrderAction();
+  const screenRef = use(ScreenRefContext);
 
-  // When the other party changes the order, this button unmounts and takes its open sheet along.
+  // This button unmounts without its screen when a refetch finds that the order has changed.
   const explainClosedSheet = useEffectEvent(() => {
-    if (isSheetOpen && mutation.isIdle) showErrorToast(t('errors.order_changed'));
+    const isScreenMounted = screenRef.current !== null;
+    const isOwnChange = mutation.isPending || mutation.isSuccess;
+    if (isSheetOpen && isScreenMounted && !isOwnChange) showErrorToast(t('errors.order_changed'));
   });
   useEffect(() => () => explainClosedSheet(), []);
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { serveOrders } from '../../../../jest/api';
+import { api, serveOrders } from '../../../../jest/api';
 import { launchSignedIn } from '../../../../jest/app';
-import { createIncomingOrder, DEALER } from '../../../../jest/factories';
+import { createError, createIncomingOrder, DEALER } from '../../../../jest/factories';
 import { pressButton } from '../../../../jest/interactions';
 import { goOffline, leaveAppFor } from '../../../../jest/phone';
 
@@ -46,13 +46,38 @@ describe('two orders to dispatch', () => {
   });
 });
 
-test('a cancellation that closes the Dispatch sheet is explained', async () => {
-  await launchWithAcceptedOrders([createAcceptedOrder('order-1', '2027-03-20')]);
-  await pressButton('See all 1');
-  await pressButton('Dispatch');
-  serveOrders([]);
+describe('the Dispatch sheet', () => {
+  async function cancelOrder() {
+    serveOrders([]);
+    await leaveAppFor(60);
+  }
 
-  await leaveAppFor(60);
+  beforeEach(async () => {
+    await launchWithAcceptedOrders([createAcceptedOrder('order-1', '2027-03-20')]);
+    await pressButton('See all 1');
+    await pressButton('Dispatch');
+  });
 
-  expect(screen.getByText(/This order changed/)).toBeOnTheScreen();
+  test('says "This order changed" when a cancellation closes it', async () => {
+    await cancelOrder();
+
+    expect(screen.getByText(/This order changed/)).toBeOnTheScreen();
+  });
+
+  test('says "This order changed" when a cancellation follows a failed attempt', async () => {
+    api.onPost('/orders/order-1/dispatch').timeout();
+    await pressButton('Mark as dispatched');
+
+    await cancelOrder();
+
+    expect(screen.getByText(/This order changed/)).toBeOnTheScreen();
+  });
+
+  test('does not say "This order changed" when a 401 closes it', async () => {
+    api.onGet('/me').reply(401, createError('unauthorized'));
+
+    await leaveAppFor(60);
+
+    expect(screen.queryByText(/This order changed/)).not.toBeOnTheScreen();
+  });
 });

@@ -82,6 +82,15 @@ describe('a requested order, for its dealer', () => {
     expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
   });
 
+  test('says that Accept needs the internet', async () => {
+    api.onPost('/orders/order-1/accept').networkError();
+    await goOffline();
+
+    await pressButton('Accept');
+
+    expect(screen.getByText(/This needs the internet/)).toBeOnTheScreen();
+  });
+
   test('is not accepted on reconnect after Accept has failed offline', async () => {
     api.onPost('/orders/order-1/accept').networkError();
     await goOffline();
@@ -90,7 +99,6 @@ describe('a requested order, for its dealer', () => {
 
     await goOnline();
 
-    expect(screen.getByText(/This needs the internet/)).toBeOnTheScreen();
     expect(listRequestBodies('post', '/orders/order-1/accept')).toEqual([]);
   });
 

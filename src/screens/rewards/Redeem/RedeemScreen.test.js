@@ -145,6 +145,14 @@ describe('with a balance of 1,000', () => {
       expect(screen.getByText('Pending')).toBeOnTheScreen();
     });
 
+    test('is not taken for an earlier attempt when the server cleans the name', async () => {
+      await fillField('Account holder', '\u200ERamesh  Kumar');
+
+      await confirmTransfer();
+
+      expect(screen.getByText('Redemption requested')).toBeOnTheScreen();
+    });
+
     test('leaves only the masked account number in the stored cache', async () => {
       await confirmTransfer();
       await advanceSeconds(2);

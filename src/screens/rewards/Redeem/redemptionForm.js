@@ -22,10 +22,11 @@ export function parseAmount({ amount = '', unit }, rupeesPerPoint) {
     2,
   );
   if (errorCode === 'required') return { errorCode: 'amount_required' };
-  if (errorCode && errorCode !== 'too_many_decimals') return { errorCode };
+  if (errorCode === 'too_many_decimals') return { errorCode: 'fractional_points' };
+  if (errorCode) return { errorCode };
 
-  const points =
-    hundredths / (unit === 'rupees' ? Math.round(rupeesPerPoint * PAISE_PER_RUPEE) : 100);
+  const paisePerPoint = Math.round(rupeesPerPoint * PAISE_PER_RUPEE);
+  const points = unit === 'rupees' ? hundredths / paisePerPoint : hundredths / 100;
   return Number.isInteger(points) ? { points } : { errorCode: 'fractional_points' };
 }
 
@@ -95,7 +96,7 @@ export function buildRedemption(values, rupeesPerPoint) {
     recharge: { mobileOperator: values.mobileOperator, phone: parsePhone(values.phone) },
     voucher: { brand: values.brand },
     bank_transfer: {
-      accountHolder: values.accountHolder.trim().replace(/\s+/g, ' ').normalize(),
+      accountHolder: values.accountHolder.trim(),
       accountNumber: parseAccountNumber(values.accountNumber),
       ifsc: parseIfsc(values.ifsc),
     },
