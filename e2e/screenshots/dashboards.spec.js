@@ -1,7 +1,5 @@
 import { createOrder, createUser, earnPoints } from '../support/api';
-import { rewriteResponses, test } from './fixtures';
-
-const FULL_LENGTH = { isFullLength: true };
+import { FULL_LENGTH, rewriteResponses, test } from './fixtures';
 
 test('mistri', async ({ app, t, openAsDemoUser, saveScreenshot }) => {
   await openAsDemoUser('mistri');

@@ -4,6 +4,8 @@ import en from '../../src/i18n/en.json';
 import hi from '../../src/i18n/hi.json';
 import { test as flowTest } from '../support/fixtures';
 
+export const FULL_LENGTH = { isFullLength: true };
+
 const SETTLE_TIME_MS = 700;
 
 /** Passes each JSON response to `urlPattern` through `transformBody`. */

@@ -1,7 +1,5 @@
 import { createPosition } from '../support/api';
-import { test } from './fixtures';
-
-const FULL_LENGTH = { isFullLength: true };
+import { FULL_LENGTH, test } from './fixtures';
 
 async function openSiteStep(app, t) {
   await app.tapButton(t('newRequest.title'));

@@ -1,7 +1,6 @@
 import { callApi, createOrder } from '../support/api';
-import { test } from './fixtures';
+import { FULL_LENGTH, test } from './fixtures';
 
-const FULL_LENGTH = { isFullLength: true };
 const STATUSES_BY_TAB = {
   active: ['requested', 'accepted', 'dispatched', 'delivered', 'flagged'],
   completed: ['completed'],

@@ -1,4 +1,4 @@
-import { test } from './fixtures';
+import { FULL_LENGTH, test } from './fixtures';
 
 test('profile', async ({ app, t, openAsDemoUser, saveScreenshot }) => {
   await openAsDemoUser('mistri');
@@ -8,7 +8,7 @@ test('profile', async ({ app, t, openAsDemoUser, saveScreenshot }) => {
   await saveScreenshot('profile-edit');
   await app.tapButton(t('common.back'));
   await app.tapRow(t('help.title'));
-  await saveScreenshot('profile-help', { isFullLength: true });
+  await saveScreenshot('profile-help', FULL_LENGTH);
   await app.tapButton(t('common.back'));
   await app.tapRow(t('deleteAccount.title'));
   await saveScreenshot('profile-delete');

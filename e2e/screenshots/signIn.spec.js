@@ -1,5 +1,5 @@
 import { createPhone, getSignInCode } from '../support/api';
-import { test } from './fixtures';
+import { FULL_LENGTH, test } from './fixtures';
 
 test('sign-in', async ({ app, language, t, saveScreenshot }) => {
   const phone = createPhone();
@@ -19,7 +19,7 @@ test('sign-in', async ({ app, language, t, saveScreenshot }) => {
   await app.pasteCode(await getSignInCode(phone));
   await app.tapButton(t('signIn.verify'));
   await app.tapButton(t('common.save'));
-  await saveScreenshot('auth-role-invalid', { isFullLength: true });
+  await saveScreenshot('auth-role-invalid', FULL_LENGTH);
   await app.tapOption(t('roles.mistri'));
   await app.fillField(t('fields.name'), language === 'hi' ? 'सुरेश यादव' : 'Suresh Yadav');
   await app.fillField(t('fields.pinCode'), '208001');

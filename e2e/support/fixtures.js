@@ -9,15 +9,15 @@ const BROWSER_MESSAGES =
 
 /** Provides an AppPage, and fails the test if the app logged a warning or an error. */
 async function provideApp(page, provide) {
-  const problems = [];
-  page.on('pageerror', (error) => problems.push(error.stack));
+  const loggedErrors = [];
+  page.on('pageerror', (error) => loggedErrors.push(error.stack));
   page.on('console', (message) => {
     if (['warning', 'error'].includes(message.type()) && !BROWSER_MESSAGES.test(message.text())) {
-      problems.push(message.text());
+      loggedErrors.push(message.text());
     }
   });
   await provide(new AppPage(page));
-  expect(problems).toEqual([]);
+  expect(loggedErrors).toEqual([]);
 }
 
 export const test = baseTest.extend({

@@ -33,7 +33,7 @@ export function BottomSheetModal({ ref, children }) {
   const id = useId();
   const setContentById = use(PortalContext);
 
-  useImperativeHandle(ref, () => ({ present() {}, close() {}, dismiss() {} }));
+  useImperativeHandle(ref, () => ({ present() {}, dismiss() {} }));
 
   useEffect(() => {
     const setContent = (content) => setContentById?.((others) => ({ ...others, [id]: content }));

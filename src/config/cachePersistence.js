@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import sortBy from 'lodash/sortBy';
 
 // A JSON character takes at most 3 bytes in UTF-8, so the stored cache stays under 1 MB.
 const MAX_CHARACTER_COUNT = 320_000;
@@ -24,16 +25,18 @@ function compactQuery(query) {
   return { ...query, state };
 }
 
-function comparePriority(first, second) {
-  const getRank = (query) => (query.meta?.isRequiredOffline ? 1 : 0);
-  return getRank(second) - getRank(first) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+function sortByPriority(queries) {
+  return sortBy(queries, [
+    ({ meta }) => (meta?.isRequiredOffline ? 0 : 1),
+    ({ state }) => -state.dataUpdatedAt,
+  ]);
 }
 
 /** Serialises the queries that offline work requires, then the newest others that fit. */
 function serializeCache(persistedClient) {
   const queries = [];
   let characterCount = 0;
-  for (const query of persistedClient.clientState.queries.map(compactQuery).sort(comparePriority)) {
+  for (const query of sortByPriority(persistedClient.clientState.queries).map(compactQuery)) {
     const queryLength = JSON.stringify(query).length;
     if (characterCount + queryLength > MAX_CHARACTER_COUNT) continue;
     characterCount += queryLength;

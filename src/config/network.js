@@ -14,7 +14,7 @@ export function configureNetwork(apiUrl) {
   configureNetInfo({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
-    // Any response proves a connection. A server fault is reported by the request that meets it.
+    // Any response proves a connection. Each request reports a server error itself.
     reachabilityTest: async () => true,
     useNativeReachability: false,
   });

@@ -59,7 +59,7 @@ export function SessionProvider({ children }) {
 
   useEffect(() => {
     restoreToken(secureStore)
-      // A keystore that cannot decrypt the token leaves code sign-in as the way in.
+      // If the keystore cannot decrypt the token, the user signs in again.
       .catch(() => null)
       .then((token) => setSession({ token, isRestored: true }));
   }, [secureStore]);

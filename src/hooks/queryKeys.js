@@ -16,6 +16,7 @@ export const queryKeys = {
   redemption: (redemptionId) => ['redemptions', 'detail', redemptionId],
   redemptionAllowance: ['redemptions', 'allowance'],
   notifications: (language) => ['notifications', language],
+  pushRegistration: ['pushRegistration'],
 };
 
 export const LIVE_RESOURCES = ['orders', 'wallet', 'redemptions', 'notifications', 'profile'];

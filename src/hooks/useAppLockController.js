@@ -59,7 +59,7 @@ export function useAppLockController() {
   const skipsOffer =
     settings === null && availability !== undefined && availability !== 'available';
 
-  // Code sign-in clears earlier failures. A skipped offer is not made later, in mid-task.
+  // Code sign-in clears earlier failures. Enrolling later must not show the offer over a form.
   useEffect(() => {
     if (hasOutdatedFailures || skipsOffer) storeSettings({ isEnabled, failureCount: 0 });
   }, [hasOutdatedFailures, skipsOffer, isEnabled, storeSettings]);

@@ -32,7 +32,7 @@ export function useOrderTexts() {
     return joinParts(name, formatQuantity(totalQuantityKg));
   }
 
-  function describeLoad(lines) {
+  function describeLineTotals(lines) {
     return describeTotals({
       productLine: lines[0].productLine,
       lineCount: lines.length,
@@ -49,7 +49,7 @@ export function useOrderTexts() {
     describeProduct,
     describeLines,
     describeTotals,
-    describeLoad,
+    describeLineTotals,
     getCounterpartyName,
   };
 }

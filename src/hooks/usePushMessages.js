@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { useAdapters } from '../contexts/AdaptersContext';
 import { registerDevice } from '../services/userNotificationService';
-import { invalidateResources, LIVE_RESOURCES } from './queryKeys';
+import { invalidateResources, LIVE_RESOURCES, queryKeys } from './queryKeys';
 
 /** Registers this phone for push, and calls `onTap(data)` when the user taps a message. */
 export function usePushMessages(onTap) {
@@ -13,7 +13,7 @@ export function usePushMessages(onTap) {
 
   // As a query, a failed registration is repeated on reconnect and on return from Settings.
   useQuery({
-    queryKey: ['pushRegistration'],
+    queryKey: queryKeys.pushRegistration,
     queryFn: async () => {
       await registerDevice(await pushGateway.register(), Platform.OS);
       return true;

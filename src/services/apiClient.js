@@ -30,8 +30,8 @@ function convertToApiError({ response, code, message }) {
   }
   if (response.data?.code) return new ApiError(response.data, response.status);
   // The body size limit and proxies answer without the API's error format.
-  const statusCode = response.status === 413 ? 'body_too_large' : 'service_unavailable';
-  return new ApiError({ code: statusCode, message }, response.status);
+  const errorCode = response.status === 413 ? 'body_too_large' : 'service_unavailable';
+  return new ApiError({ code: errorCode, message }, response.status);
 }
 
 export const apiClient = create({

@@ -24,7 +24,6 @@ export const COLORS = {
   track: '#E3E9F2',
   mapCircle: 'rgba(27, 66, 114, 0.14)',
   scrim: 'rgba(16, 41, 74, 0.75)',
-  transparent: 'transparent',
 };
 
 /** Foreground and background pairs of badges, notices and icon tiles. */

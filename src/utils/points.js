@@ -1,14 +1,14 @@
+import sumBy from 'lodash/sumBy';
+
 import { convertToGrams } from './quantity';
 
 const GRAMS_PER_TONNE = 1_000_000;
 
 /** Repeats the server's formula in integer arithmetic, so that the estimate works offline. */
 export function estimatePoints(lines, multiplier) {
-  const basePoints = lines
-    .map((line) =>
-      Math.floor((convertToGrams(line.quantityKg) * line.pointsPerTonne) / GRAMS_PER_TONNE),
-    )
-    .reduce((sum, points) => sum + points, 0);
+  const basePoints = sumBy(lines, (line) =>
+    Math.floor((convertToGrams(line.quantityKg) * line.pointsPerTonne) / GRAMS_PER_TONNE),
+  );
   return Math.floor((basePoints * Math.round(multiplier * 100)) / 100);
 }
 

@@ -1,12 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { COLORS, RADII, SHADOWS, SPACING } from '../../theme';
+import { COLORS, RADII, SHADOWS, SPACING, TONES } from '../../theme';
+import { AppText } from '../basics/AppText';
 import { Icon } from '../basics/Icon';
+import { IconTile } from '../basics/IconTile';
 import { ListRow } from '../layout/ListRow';
 import { Touchable } from './Touchable';
 
-/** A radio button in the shape of a card. Other props go to its ListRow. */
-export function OptionCard({ isSelected, onPress, ...rowProps }) {
+/** A card-shaped radio button with an `icon` or `letter`. Other props go to its ListRow. */
+export function OptionCard({ icon, letter, isSelected, onPress, ...rowProps }) {
+  const tone = isSelected ? 'selected' : 'primary';
   return (
     <Touchable
       role="radio"
@@ -16,6 +19,18 @@ export function OptionCard({ isSelected, onPress, ...rowProps }) {
     >
       <ListRow
         {...rowProps}
+        leading={
+          <IconTile icon={icon} tone={tone} isRound={isSelected}>
+            <AppText
+              variant="heading"
+              color={TONES[tone].color}
+              allowFontScaling={false}
+              aria-hidden
+            >
+              {letter}
+            </AppText>
+          </IconTile>
+        }
         trailing={
           <Icon
             name={isSelected ? 'check-circle' : 'circle-outline'}

@@ -22,7 +22,7 @@ export function SegmentedControl({ label, options, value, isInline = false, onCh
             style={[styles.segment, !isInline && styles.growingSegment]}
             onPress={() => onChange(option.value)}
           >
-            <View style={[styles.face, isSelected && styles.selectedFace]}>
+            <View style={[styles.labelBox, isSelected && styles.selectedLabelBox]}>
               <FittedText
                 variant={isSelected ? 'bodyStrong' : 'label'}
                 color={isSelected ? COLORS.primary : COLORS.textMuted}
@@ -46,12 +46,12 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
   },
   growingSegment: { flexGrow: 1 },
-  face: {
+  labelBox: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.button - SPACING.xs,
   },
-  selectedFace: { backgroundColor: COLORS.surface },
+  selectedLabelBox: { backgroundColor: COLORS.surface },
 });

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
@@ -11,13 +12,9 @@ const LIMIT_RADIUS = { min: 16, max: 34 };
 const ACCURACY_RADIUS = { min: 8, max: 18 };
 const SITE_SIZE = 9;
 
-function clampValue(value, { min, max }) {
-  return Math.min(Math.max(value, min), max);
-}
-
 /** The circle shrinks as the distance grows past the limit, so the position stays in view. */
 function calculateLimitRadius(distanceM, limitM) {
-  return clampValue((LIMIT_RADIUS.max * limitM) / distanceM, LIMIT_RADIUS);
+  return clamp((LIMIT_RADIUS.max * limitM) / distanceM, LIMIT_RADIUS.min, LIMIT_RADIUS.max);
 }
 
 function PositionMarker({ bearing, distanceM, accuracyM, limitM, color }) {
@@ -26,7 +23,7 @@ function PositionMarker({ bearing, distanceM, accuracyM, limitM, color }) {
   const x = CENTER + offset * Math.sin(bearing);
   const y = CENTER - offset * Math.cos(bearing);
   const accuracyRadius = Math.min(
-    clampValue((accuracyM ?? Infinity) * pixelsPerMetre, ACCURACY_RADIUS),
+    clamp((accuracyM ?? Infinity) * pixelsPerMetre, ACCURACY_RADIUS.min, ACCURACY_RADIUS.max),
     CENTER - offset,
   );
   return (

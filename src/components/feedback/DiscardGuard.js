@@ -10,8 +10,8 @@ const SAVED_ACTION_TYPES = ['REPLACE', 'POP_TO'];
 
 /**
  * Asks before going back discards unsaved input. With `onStepBack`, going back calls that instead.
- * A form that has saved leaves with `navigation.replace` or `popTo`, which are not held up.
- * While `isSubmitting`, going back does nothing, because the request cannot be recalled.
+ * A form that has saved leaves with `navigation.replace` or `popTo`, which are not intercepted.
+ * While `isSubmitting`, going back does nothing, because the request cannot be cancelled.
  */
 export function DiscardGuard({ hasUnsavedInput, isSubmitting = false, message, onStepBack }) {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ export function SectionHeader({ title, actionLabel, onAction }) {
 }
 
 const styles = StyleSheet.create({
-  // The margin returns the height that the link's touch target adds.
+  // The negative margin cancels the height that the link's touch target adds.
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,7 +15,7 @@ export function useRefreshControl(refetch) {
     setIsRefetching(false);
   }
 
-  // An offline refetch stays paused until the connection returns.
+  // An offline refetch stays paused until the connection returns, so it shows no spinner.
   return (
     <RefreshControl
       refreshing={isRefetching && isOnline}

@@ -45,7 +45,7 @@ function DiscardDraftButton({ draft }) {
   );
 }
 
-function DraftRemedyButton({ draft, status }) {
+function DraftRecoveryButton({ draft, status }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draftQueue = useDraftQueue();
@@ -58,7 +58,7 @@ function DraftRemedyButton({ draft, status }) {
   if (status === 'failed') {
     return <Button isCompact label={t('common.retry')} onPress={draftQueue.retryDrafts} />;
   }
-  // No edit helps a POD whose order has moved on.
+  // After `order_changed`, the server refuses an edited POD too.
   return status === 'refused' && draft.refusal.code !== 'order_changed' ? (
     <Button isCompact label={t('common.edit')} onPress={editDraft} />
   ) : null;
@@ -96,7 +96,7 @@ export function DraftCard({ entry: { draft, status, progress } }) {
         <RibbedProgressBar fraction={progress} label={t('drafts.uploadProgress')} />
       ) : null}
       {status === 'refused' ? <ErrorText message={getErrorMessage(draft.refusal)} /> : null}
-      <DraftRemedyButton draft={draft} status={status} />
+      <DraftRecoveryButton draft={draft} status={status} />
     </Card>
   );
 }

@@ -1,23 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '../../contexts/AccountContext';
-import { Button } from '../controls/Button';
 import { EmptyState } from '../feedback/EmptyState';
+import { NewRequestButton } from './NewRequestButton';
 import { ProductArtwork } from './ProductArtwork';
-
-export function NewRequestButton({ projectName }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Button
-      variant="accent"
-      icon="plus"
-      label={t('newRequest.title')}
-      onPress={() => navigation.navigate('NewRequest', { projectName })}
-    />
-  );
-}
 
 /** An empty list of orders, with the way in which the user's role gets one. */
 export function NoOrdersState({ title }) {

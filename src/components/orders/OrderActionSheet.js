@@ -4,6 +4,7 @@ import { object } from 'yup';
 
 import { useProgramRules } from '../../contexts/AccountContext';
 import { useAdapters } from '../../contexts/AdaptersContext';
+import { useForm } from '../../hooks/useForm';
 import { getReaderSide } from '../../utils/orderStatus';
 import { listSuggestedReasons } from '../../utils/suggestedReasons';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../../utils/validation';
@@ -11,7 +12,6 @@ import { ChipGroup } from '../controls/ChipGroup';
 import { Sheet } from '../feedback/Sheet';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
-import { useForm } from '../forms/useForm';
 
 function ReasonForm({ action, onSubmit }) {
   const { t } = useTranslation();

@@ -1,21 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Icon, ListRow } from '../../components';
 import { SPACING, TONES } from '../../theme';
 import { ORDER_STATUSES } from '../../utils/orderStatus';
-
-/** Returns a function that opens the list of the user's orders in one status. */
-export function useOpenStatusList() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (status) =>
-    navigation.navigate('FilteredOrders', {
-      title: t(`dashboard.counts.${status}`),
-      filters: { status: [status] },
-    });
-}
+import { useOpenStatusList } from './useOpenStatusList';
 
 export function StatusLink({ status, tone, title }) {
   const openStatusList = useOpenStatusList();

@@ -35,7 +35,7 @@ function WorkAction({ order }) {
 /** A dealer's accepted or dispatched order, with the action that it waits for. */
 export function WorkRow({ order }) {
   const openOrder = useOpenOrder();
-  const { describeLoad } = useOrderTexts();
+  const { describeLineTotals } = useOrderTexts();
   const isNarrow = useIsNarrow(MIN_ROW_WIDTH);
   const isOverdue = countDaysUntil(order.preferredDate) < 0;
 
@@ -44,7 +44,7 @@ export function WorkRow({ order }) {
       <View style={!isNarrow && styles.summary}>
         <OrderLinesRow
           lines={order.lines}
-          title={describeLoad(order.lines)}
+          title={describeLineTotals(order.lines)}
           subtitle={order.address}
           maxSubtitleLines={2}
           onPress={() => openOrder(order)}
@@ -56,6 +56,7 @@ export function WorkRow({ order }) {
           ) : null}
         </OrderLinesRow>
       </View>
+      {/* A list recycles rows, so the key resets the button's state for each order. */}
       <WorkAction key={order.id} order={order} />
     </Row>
   );

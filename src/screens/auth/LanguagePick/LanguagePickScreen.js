@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Button, IconTile, OptionCard, Screen, ScrollContent } from '../../../components';
+import { AppText, Button, OptionCard, Screen, ScrollContent } from '../../../components';
 import { LANGUAGES, saveLanguage } from '../../../i18n/language';
-import { COLORS, TONES } from '../../../theme';
+import { COLORS } from '../../../theme';
 import { BrandHero } from '../BrandHero';
 
 export function LanguagePickScreen({ onDone }) {
@@ -23,31 +23,16 @@ export function LanguagePickScreen({ onDone }) {
           </AppText>
           <AppText color={COLORS.textMuted}>{t('signIn.chooseLanguage', { lng: 'en' })}</AppText>
         </View>
-        {LANGUAGES.map(({ code, name, otherName, letter }) => {
-          const isSelected = code === i18n.language;
-          const tone = isSelected ? 'selected' : 'primary';
-          return (
-            <OptionCard
-              key={code}
-              leading={
-                <IconTile tone={tone} isRound={isSelected}>
-                  <AppText
-                    variant="heading"
-                    color={TONES[tone].color}
-                    allowFontScaling={false}
-                    aria-hidden
-                  >
-                    {letter}
-                  </AppText>
-                </IconTile>
-              }
-              title={name}
-              subtitle={otherName}
-              isSelected={isSelected}
-              onPress={() => i18n.changeLanguage(code)}
-            />
-          );
-        })}
+        {LANGUAGES.map(({ code, name, otherName, letter }) => (
+          <OptionCard
+            key={code}
+            letter={letter}
+            title={name}
+            subtitle={otherName}
+            isSelected={code === i18n.language}
+            onPress={() => i18n.changeLanguage(code)}
+          />
+        ))}
       </ScrollContent>
     </Screen>
   );

@@ -12,10 +12,10 @@ import {
   Screen,
   ScrollContent,
   SubmitButton,
-  useForm,
 } from '../../../components';
 import { useSession } from '../../../contexts/SessionContext';
 import { useRequestCode } from '../../../hooks/useAuth';
+import { useForm } from '../../../hooks/useForm';
 import { LANGUAGES, saveLanguage } from '../../../i18n/language';
 import { COLORS } from '../../../theme';
 import { parsePhone } from '../../../utils/identifiers';

@@ -5,17 +5,16 @@ import {
   Button,
   Caption,
   FieldError,
-  IconTile,
   OptionCard,
   ProfileFields,
   Screen,
   ScreenHeader,
   ScrollContent,
   SubmitButton,
-  useForm,
 } from '../../../components';
 import { useProgramRules } from '../../../contexts/AccountContext';
 import { useSignOut } from '../../../hooks/useAuth';
+import { useForm } from '../../../hooks/useForm';
 import { useCreateProfile } from '../../../hooks/useProfile';
 import { buildProfileDetails, createProfileSchema } from '../../../utils/profileForm';
 import { ROLE_ICONS } from '../../../utils/roles';
@@ -47,26 +46,17 @@ export function RoleSetupScreen() {
       >
         <ScreenHeader title={t('roleSetup.title')} />
         <ScrollContent>
-          {Object.entries(ROLE_ICONS).map(([role, icon]) => {
-            const isSelected = role === form.values.role;
-            return (
-              <OptionCard
-                key={role}
-                leading={
-                  <IconTile
-                    icon={icon}
-                    tone={isSelected ? 'selected' : 'primary'}
-                    isRound={isSelected}
-                  />
-                }
-                title={t(`roles.${role}`)}
-                subtitle={t(`roleSetup.descriptions.${role}`)}
-                maxSubtitleLines={0}
-                isSelected={isSelected}
-                onPress={() => form.setFieldValue('role', role)}
-              />
-            );
-          })}
+          {Object.entries(ROLE_ICONS).map(([role, icon]) => (
+            <OptionCard
+              key={role}
+              icon={icon}
+              title={t(`roles.${role}`)}
+              subtitle={t(`roleSetup.descriptions.${role}`)}
+              maxSubtitleLines={0}
+              isSelected={role === form.values.role}
+              onPress={() => form.setFieldValue('role', role)}
+            />
+          ))}
           <FieldError message={form.errors.role} />
           <ProfileFields />
           <Caption>{t('roleSetup.roleIsFinal')}</Caption>

@@ -8,7 +8,8 @@ import { COLORS } from '../../../theme';
 import { formatNumber } from '../../../utils/numbers';
 import { estimatePoints, findTierRule } from '../../../utils/points';
 import { FigureRow } from '../FigureRow';
-import { FlaggedOrdersLink, StatusLink, useOpenStatusList } from '../StatusLink';
+import { FlaggedOrdersLink, StatusLink } from '../StatusLink';
+import { useOpenStatusList } from '../useOpenStatusList';
 
 const COUNTED_STATUSES = ['requested', 'accepted', 'dispatched'];
 

@@ -1,5 +1,3 @@
-import { useCameraPermissions } from 'expo-camera';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -11,21 +9,8 @@ import {
   SkeletonCards,
 } from '../../../components';
 import { useAdapters } from '../../../contexts/AdaptersContext';
-import { useIsInForeground } from '../../../hooks/useIsInForeground';
 import { PodForm } from './PodForm';
-
-/** Prompts on mount, and re-reads a denied permission when the user returns from Settings. */
-function useCameraPermission() {
-  const [permission, , refreshPermission] = useCameraPermissions({ get: false, request: true });
-  const isInForeground = useIsInForeground();
-  const isDenied = permission?.granted === false;
-
-  useEffect(() => {
-    if (isDenied && isInForeground) refreshPermission();
-  }, [isDenied, isInForeground, refreshPermission]);
-
-  return { isGranted: permission?.granted === true, isDenied };
-}
+import { useCameraPermission } from './useCameraPermission';
 
 /** The form mounts after the camera prompt, because Android shows one permission prompt at a time. */
 export function CapturePodScreen({ navigation, route }) {

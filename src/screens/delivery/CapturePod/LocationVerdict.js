@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { Caption, LocationRemedyButton, Notice, VerdictCard } from '../../../components';
+import { Caption, LocationRecoveryButton, Notice, VerdictCard } from '../../../components';
 import { COLORS } from '../../../theme';
 import { styles } from './styles';
 import { MAX_PHOTO_COUNT } from './usePodCapture';
@@ -44,7 +44,7 @@ export function LocationVerdict({ sitePin, capture }) {
               ? t('capturePod.positionSaved')
               : t(`capturePod.advice.${locationState}`)}
           </Caption>
-          <LocationRemedyButton state={locationState} onRetry={restartWatch} />
+          <LocationRecoveryButton state={locationState} onRetry={restartWatch} />
         </>
       )}
     </>

@@ -143,7 +143,7 @@ describe.each([
   ['approximate', /turn on “Precise location”/, 'Open Settings', 'openAppSettings'],
   ['denied', /Allow location in Settings/, 'Open Settings', 'openAppSettings'],
   ['disabled', /Turn on your phone’s location/, 'Turn on location', 'openLocationSettings'],
-])('with %s location', (access, expectedAdvice, remedyLabel, settingsFunctionName) => {
+])('with %s location', (access, expectedAdvice, buttonLabel, settingsFunctionName) => {
   beforeEach(async () => {
     adapters.location.getAccess.mockResolvedValue(access);
     await openCapturePod();
@@ -153,8 +153,8 @@ describe.each([
     expect(screen.getByText(expectedAdvice)).toBeOnTheScreen();
   });
 
-  test(`"${remedyLabel}" opens the settings`, async () => {
-    await pressButton(remedyLabel);
+  test(`"${buttonLabel}" opens the settings`, async () => {
+    await pressButton(buttonLabel);
 
     expect(adapters.systemSettings[settingsFunctionName]).toHaveBeenCalledTimes(1);
   });

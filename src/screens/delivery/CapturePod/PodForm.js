@@ -15,11 +15,11 @@ import {
   Screen,
   ScrollContent,
   SubmitButton,
-  useForm,
 } from '../../../components';
 import { useProgramRules } from '../../../contexts/AccountContext';
 import { useAdapters } from '../../../contexts/AdaptersContext';
 import { useSavePodDraft } from '../../../hooks/useDrafts';
+import { useForm } from '../../../hooks/useForm';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../../../utils/validation';
 import { LocationVerdict } from './LocationVerdict';
 import { styles } from './styles';

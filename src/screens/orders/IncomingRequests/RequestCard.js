@@ -33,7 +33,7 @@ function DetailLine({ icon, text, children }) {
 export function RequestCard({ order, index }) {
   const { t } = useTranslation();
   const openOrder = useOpenOrder();
-  const { describeLoad, getCounterpartyName } = useOrderTexts();
+  const { describeLineTotals, getCounterpartyName } = useOrderTexts();
   const hasJustMoved = useDoubleTapGuard(`${index}/${order.id}`);
   const isUrgent = countDaysUntil(order.preferredDate) <= 0;
 
@@ -52,7 +52,7 @@ export function RequestCard({ order, index }) {
           />
         </DetailLine>
         {order.lines.length > 1 ? (
-          <DetailLine icon="weight" text={describeLoad(order.lines)} />
+          <DetailLine icon="weight" text={describeLineTotals(order.lines)} />
         ) : null}
         {order.note ? <DetailLine icon="note-text-outline" text={order.note} /> : null}
       </Touchable>

@@ -36,7 +36,7 @@ export function RequestFooter({ stepName }) {
   const { t } = useTranslation();
   const { values, status, isValid, isSubmitting, submitForm } = useFormikContext();
   const products = useProducts();
-  const isStepNew = useDoubleTapGuard(stepName);
+  const hasStepJustChanged = useDoubleTapGuard(stepName);
 
   return (
     <>
@@ -45,7 +45,7 @@ export function RequestFooter({ stepName }) {
         <PointsEstimate lines={values.lines.map((line) => resolveLine(line, products))} />
         <Button
           label={t(`newRequest.submit.${stepName}`)}
-          isInert={isStepNew && stepName === 'dealer'}
+          isInert={hasStepJustChanged && stepName === 'dealer'}
           isLoading={isSubmitting}
           style={styles.submitButton}
           onPress={submitForm}

@@ -11,7 +11,7 @@ export function createEmptyLine(productId, unit = 'kg') {
 export function createEmptyValues({ products, pinCode, projectName }) {
   return {
     lines: [createEmptyLine((products.find(({ active }) => active) ?? products[0]).id)],
-    // {pin}, with `accuracyM` if it is the phone's position, or `copiedAddress` if an earlier order's.
+    // {pin} from the map, {pin, accuracyM} from GPS, or {pin, copiedAddress} from an earlier order.
     site: null,
     address: '',
     pinCode,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import { useForm } from '../../../components';
 import { useCurrentUser, useProducts, useProgramRules } from '../../../contexts/AccountContext';
+import { useForm } from '../../../hooks/useForm';
 import { useSubmitRequest } from '../../../hooks/useOrders';
 import { createRequestSchema } from './requestSchema';
 import {

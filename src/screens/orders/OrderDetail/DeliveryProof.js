@@ -7,15 +7,11 @@ import { useProgramRules } from '../../../contexts/AccountContext';
 import { COLORS } from '../../../theme';
 import { formatDistance } from '../../../utils/distance';
 import { findLocationFlagReason } from '../../../utils/verification';
+import { listPhotoSources } from './photoSources';
 import { styles } from './styles';
 
 // The server writes this note on a POD that has no position and no typed note.
 const NO_LOCATION_NOTE = 'location unavailable';
-
-/** A signed URL changes with each response, so photos are cached by their keys. */
-export function listPhotoSources(pod) {
-  return pod.photoUrls.map((uri, index) => ({ uri, cacheKey: pod.photoKeys[index] }));
-}
 
 function PodVerdict({ order: { pod, sitePin, flagReasons } }) {
   const { t } = useTranslation();

@@ -13,10 +13,12 @@ import {
 import { usePodDraftEntry } from '../../../hooks/useDrafts';
 import { useOrder } from '../../../hooks/useOrders';
 import { CounterpartyCard } from './CounterpartyCard';
-import { DeliveryProof, listPhotoSources } from './DeliveryProof';
-import { listFooterActions, OrderActions } from './OrderActions';
+import { DeliveryProof } from './DeliveryProof';
+import { listFooterActions } from './footerActions';
+import { OrderActions } from './OrderActions';
 import { OrderLines } from './OrderLines';
 import { AwardedPoints, EstimatedPoints } from './OrderPoints';
+import { listPhotoSources } from './photoSources';
 import { SiteDetails } from './SiteDetails';
 import { StatusCard } from './StatusCard';
 import { Timeline } from './Timeline';

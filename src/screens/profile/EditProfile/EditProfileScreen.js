@@ -11,10 +11,10 @@ import {
   ScrollContent,
   showSuccessToast,
   SubmitButton,
-  useForm,
   ValueRow,
 } from '../../../components';
 import { useCurrentUser, useProgramRules } from '../../../contexts/AccountContext';
+import { useForm } from '../../../hooks/useForm';
 import { useUpdateProfile } from '../../../hooks/useProfile';
 import { formatPhone } from '../../../utils/identifiers';
 import { buildProfileDetails, createProfileSchema } from '../../../utils/profileForm';

@@ -6,7 +6,7 @@ import { useProgramRules } from '../../../contexts/AccountContext';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { formatNumber, formatRupees } from '../../../utils/numbers';
 import { REWARD_ICONS } from '../../../utils/redemptions';
-import { RedemptionDetails } from '../RedemptionDetails';
+import { PayoutDetails } from '../PayoutDetails';
 
 export function ConfirmRedemptionSheet({ redemption, balance, mutation, onConfirm, onClose }) {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function ConfirmRedemptionSheet({ redemption, balance, mutation, onConfir
       onClose={onClose}
     >
       <Card tone="primary">
-        <RedemptionDetails redemption={redemption} />
+        <PayoutDetails redemption={redemption} />
         <Divider />
         <ValueRow label={t('redemptions.pointsUsed')} value={formatNumber(points)} />
         <ValueRow label={t('redeem.balanceAfter')} value={formatNumber(balanceAfter)} />

@@ -19,13 +19,6 @@ const ICONS = {
   dailyLimit: 'calendar-clock',
 };
 
-/** @returns {'balance' | 'offline' | 'dailyLimit' | null} Why the user cannot redeem now. */
-export function findBlocker({ isOnline, balance, remainingToday }, rules) {
-  if (balance < rules.redemption.minPoints) return 'balance';
-  if (!isOnline) return 'offline';
-  return remainingToday === 0 ? 'dailyLimit' : null;
-}
-
 export function RedeemBlocker({ blocker, balance }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

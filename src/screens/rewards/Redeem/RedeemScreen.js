@@ -13,12 +13,11 @@ import {
   ScrollContent,
   SegmentedControl,
   showErrorToast,
-  showFieldErrors,
   showSuccessToast,
   SubmitButton,
-  useForm,
 } from '../../../components';
 import { useCurrentUser, useProgramRules } from '../../../contexts/AccountContext';
+import { showFieldErrors, useForm } from '../../../hooks/useForm';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useCreateRedemption, useRedemptionAllowance } from '../../../hooks/useRedemptions';
 import { useWallet } from '../../../hooks/useWallet';
@@ -26,11 +25,12 @@ import { isSameRedemption } from '../../../utils/redemptions';
 import { AmountField } from './AmountField';
 import { ConfirmRedemptionSheet } from './ConfirmRedemptionSheet';
 import { DetailFields } from './DetailFields';
-import { findBlocker, RedeemBlocker } from './RedeemBlocker';
+import { RedeemBlocker } from './RedeemBlocker';
 import {
   buildRedemption,
   createInitialValues,
   createRedemptionSchema,
+  findBlocker,
   mapServerField,
 } from './redemptionForm';
 

@@ -49,6 +49,13 @@ export function createInitialValues(user, rules) {
   };
 }
 
+/** @returns {'balance' | 'offline' | 'dailyLimit' | null} Why the user cannot redeem now. */
+export function findBlocker({ isOnline, balance, remainingToday }, rules) {
+  if (balance < rules.redemption.minPoints) return 'balance';
+  if (!isOnline) return 'offline';
+  return remainingToday === 0 ? 'dailyLimit' : null;
+}
+
 function findAmountError(values, rules, balance) {
   const { points, errorCode } = parseAmount(values, rules.rupeesPerPoint);
   const { minPoints } = rules.redemption;

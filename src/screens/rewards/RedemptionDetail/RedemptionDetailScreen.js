@@ -23,8 +23,8 @@ import { COLORS } from '../../../theme';
 import { formatDateTime } from '../../../utils/dates';
 import { formatNumber, formatRupees } from '../../../utils/numbers';
 import { getRedemptionState, REDEMPTION_STATES, REWARD_ICONS } from '../../../utils/redemptions';
+import { PayoutDetails } from '../PayoutDetails';
 import { RedemptionBadge } from '../RedemptionBadge';
-import { RedemptionDetails } from '../RedemptionDetails';
 import { styles } from './styles';
 
 function VoucherCode({ code }) {
@@ -75,7 +75,7 @@ function RedemptionSections({ redemption }) {
         {failureReason ? (
           <ValueRow label={t('redemptions.failureReason')} value={failureReason} />
         ) : null}
-        <RedemptionDetails redemption={redemption} />
+        <PayoutDetails redemption={redemption} />
         <Divider />
         <ValueRow label={t('redemptions.pointsUsed')} value={formatNumber(points)} />
         <ValueRow label={t('redemptions.requestedAt')} value={formatDateTime(createdAt)} />

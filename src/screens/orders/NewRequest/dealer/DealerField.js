@@ -7,7 +7,6 @@ import {
   Button,
   FieldError,
   HelplineButton,
-  IconTile,
   Notice,
   OptionCard,
   QueryPlaceholder,
@@ -18,19 +17,13 @@ import { useDealerList } from '../../../../hooks/useCatalog';
 import { ROLE_ICONS } from '../../../../utils/roles';
 import { joinParts } from '../../../../utils/text';
 
-const DEALERS_PER_STEP = 5;
+const DEALER_BATCH_SIZE = 5;
 
 function DealerOption({ dealer, isSelected, onSelect }) {
   const { t } = useTranslation();
   return (
     <OptionCard
-      leading={
-        <IconTile
-          icon={ROLE_ICONS.dealer}
-          tone={isSelected ? 'selected' : 'primary'}
-          isRound={isSelected}
-        />
-      }
+      icon={ROLE_ICONS.dealer}
       title={dealer.businessName}
       subtitle={joinParts(dealer.city, dealer.pinCode)}
       isSelected={isSelected}
@@ -47,7 +40,7 @@ function DealerOption({ dealer, isSelected, onSelect }) {
 
 function DealerOptions({ query, selectedDealer, onSelect }) {
   const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(DEALERS_PER_STEP);
+  const [visibleCount, setVisibleCount] = useState(DEALER_BATCH_SIZE);
   const dealers = query.data ?? [];
   const visibleDealers = dealers.slice(0, visibleCount);
   // The dealer of a repeated order can be further down the list, or not loaded.
@@ -56,7 +49,7 @@ function DealerOptions({ query, selectedDealer, onSelect }) {
   }
 
   function showMoreDealers() {
-    setVisibleCount(visibleCount + DEALERS_PER_STEP);
+    setVisibleCount(visibleCount + DEALER_BATCH_SIZE);
     if (visibleCount >= dealers.length) query.fetchNextPage();
   }
 

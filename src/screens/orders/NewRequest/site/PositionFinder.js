@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LocationRemedyButton, Notice } from '../../../../components';
+import { LocationRecoveryButton, Notice } from '../../../../components';
 import { useLocationWatch } from '../../../../hooks/useLocationWatch';
 
 /** Reports the first fix and each more accurate one, and explains why there is none. */
@@ -26,7 +26,7 @@ export function PositionFinder({ onBetterFix }) {
       title={t(`location.states.${state}`)}
       message={t(`sitePin.advice.${state}`)}
     >
-      <LocationRemedyButton state={state} onRetry={restartWatch} />
+      <LocationRecoveryButton state={state} onRetry={restartWatch} />
     </Notice>
   );
 }

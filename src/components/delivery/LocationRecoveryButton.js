@@ -4,7 +4,7 @@ import { useAdapters } from '../../contexts/AdaptersContext';
 import { Button } from '../controls/Button';
 
 /** The button that resolves a location problem. Other values of `state` render nothing. */
-export function LocationRemedyButton({ state, onRetry }) {
+export function LocationRecoveryButton({ state, onRetry }) {
   const { t } = useTranslation();
   const { systemSettings } = useAdapters();
   const openAppSettings = {
@@ -12,7 +12,7 @@ export function LocationRemedyButton({ state, onRetry }) {
     label: t('common.openSettings'),
     onPress: systemSettings.openAppSettings,
   };
-  const remedies = {
+  const propsByState = {
     denied: openAppSettings,
     approximate: openAppSettings,
     disabled: {
@@ -22,5 +22,7 @@ export function LocationRemedyButton({ state, onRetry }) {
     },
     no_fix: { icon: 'refresh', label: t('location.tryAgain'), onPress: onRetry },
   };
-  return remedies[state] ? <Button variant="outline" isCompact {...remedies[state]} /> : null;
+  return propsByState[state] ? (
+    <Button variant="outline" isCompact {...propsByState[state]} />
+  ) : null;
 }

@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
 import { useState } from 'react';
 
-import { getErrorMessage, getFieldErrorMessage } from '../../utils/errorMessages';
+import { getErrorMessage, getFieldErrorMessage } from '../utils/errorMessages';
 
 /** @returns {boolean} False when the ApiError names none of the form's fields. */
 export function showFieldErrors(form, { fields = [] }, mapServerField) {
@@ -30,7 +30,7 @@ export function useForm({
   onSubmit,
   mapServerField = (field) => field,
 }) {
-  const [hasErrors, setHasErrors] = useState(false);
+  const [validateOnChange, setValidateOnChange] = useState(false);
 
   async function submitValues(values) {
     form.setStatus(undefined);
@@ -44,9 +44,10 @@ export function useForm({
   const form = useFormik({
     initialValues,
     validationSchema,
-    validateOnChange: hasErrors,
+    validateOnChange,
     onSubmit: submitValues,
   });
-  if (hasErrors === form.isValid) setHasErrors(!form.isValid);
+  const hasErrors = !form.isValid;
+  if (validateOnChange !== hasErrors) setValidateOnChange(hasErrors);
   return form;
 }

@@ -7,7 +7,7 @@ import { DETAIL_FIELDS_BY_KIND } from '../../utils/redemptions';
 const FORMATTERS = { phone: formatPhone, accountNumber: maskAccountNumber };
 
 /** The rows that say where a redemption is paid to. */
-export function RedemptionDetails({ redemption: { kind, details } }) {
+export function PayoutDetails({ redemption: { kind, details } }) {
   const { t } = useTranslation();
   return DETAIL_FIELDS_BY_KIND[kind].map((field) => (
     <ValueRow
