@@ -1,9 +1,9 @@
-from fastapi import APIRouter, Request, status
+from fastapi import APIRouter, status
 
 from app.auth import service, sessions
 from app.auth.dependencies import CurrentCaller
 from app.auth.schemas import CodeRequest, CodeRequestResult, CodeVerification, SignInResult
-from app.core.dependencies import SessionDep, SettingsDep
+from app.core.dependencies import ClientAddress, SessionDep, SettingsDep
 from app.gateways import GatewaysDep
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -11,13 +11,12 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/code")
 async def send_code(
-    request: Request,
     session: SessionDep,
     settings: SettingsDep,
     gateways: GatewaysDep,
+    client_address: ClientAddress,
     body: CodeRequest,
 ) -> CodeRequestResult:
-    client_address = request.client.host if request.client else "unknown"
     await service.send_code(session, settings, gateways.mail, body, client_address)
     return CodeRequestResult(resend_after_seconds=service.RESEND_INTERVAL.seconds)
 

@@ -3,7 +3,6 @@ import math
 import secrets
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from ipaddress import IPv6Address, IPv6Network
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
@@ -31,15 +30,6 @@ MAX_FAILURE_COUNT = 5
 
 def compute_code_digest(settings: Settings, phone: str, code: str) -> str:
     return compute_digest(settings, "sign-in-code", f"{phone}:{code}")
-
-
-def normalize_client_address(host: str) -> str:
-    """Reduce an IPv6 address to its /64 network, within which one client can pick any address."""
-    try:
-        address = IPv6Address(host)
-    except ValueError:
-        return host
-    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 def refuse_until(retry_at: datetime, code: ErrorCode, message: str) -> None:
@@ -120,9 +110,8 @@ async def send_code(
     settings: Settings,
     mail: MailGateway,
     request: CodeRequest,
-    client_host: str,
+    client_address: str,
 ) -> None:
-    client_address = normalize_client_address(client_host)
     phone_digest = compute_phone_digest(settings, request.phone)
     refuse_locked_phone(await lock_throttle(session, phone_digest))
     await check_phone_limits(session, phone_digest, settings.hourly_code_limit_per_phone)

@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.backoffice.browser import get_text, parse_html
+from tests.backoffice.browser import Browser, get_text, parse_html
 
 
 async def fail_sign_in(browser, attempt_count, username="priya"):
@@ -68,6 +68,17 @@ async def test_one_address_gets_30_attempts_across_usernames(browser):
         await fail_sign_in(browser, 1, f"user{index}")
 
     assert (await browser.sign_in("priya")).status_code == 429
+
+
+async def test_address_limit_covers_an_ipv6_network(app, monkeypatch):
+    monkeypatch.setattr("app.backoffice.sessions.MAX_ATTEMPTS_PER_ADDRESS", 1)
+    async with Browser(app, client=("2001:db8:0:1::1", 1234)) as first_browser:
+        await fail_sign_in(first_browser, 1, "first_user")
+
+    async with Browser(app, client=("2001:db8:0:1::2", 1234)) as second_browser:
+        response = await second_browser.sign_in("second_user")
+
+    assert response.status_code == 429
 
 
 async def test_sign_in_returns_to_the_requested_page(browser):

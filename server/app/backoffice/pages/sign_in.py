@@ -6,7 +6,7 @@ from app.backoffice import sessions
 from app.backoffice.forms import FormState
 from app.backoffice.rendering import BASE_PATH, redirect_to, render_template
 from app.backoffice.security import CurrentOperator, FormValues
-from app.core.dependencies import SessionDep, SettingsDep
+from app.core.dependencies import ClientAddress, SessionDep, SettingsDep
 
 router = APIRouter()
 
@@ -31,10 +31,13 @@ async def show_sign_in(request: Request) -> Response:
 
 @router.post("/sign-in")
 async def create_session(
-    request: Request, session: SessionDep, settings: SettingsDep, values: FormValues
+    request: Request,
+    session: SessionDep,
+    settings: SettingsDep,
+    address: ClientAddress,
+    values: FormValues,
 ) -> Response:
     username, password = values.get("username", ""), values.get("password", "")
-    address = request.client.host if request.client else "unknown"
     try:
         session_id = await sessions.create_session(session, settings, username, password, address)
     except sessions.InvalidCredentialsError:
