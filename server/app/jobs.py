@@ -5,8 +5,8 @@ from dataclasses import dataclass
 
 from app.account_deletion.jobs import erase_deleted_accounts
 from app.auth.jobs import delete_expired_credentials
-from app.core.jobs import JobContext
 from app.deliveries.jobs import delete_unattached_photos
+from app.job_processing import JobContext
 from app.notifications.jobs import send_due_pushes
 from app.orders.jobs import complete_due_orders
 from app.redemptions.jobs import pay_due_redemptions

@@ -16,10 +16,10 @@ from redis.backoff import ConstantBackoff
 
 import app.models  # noqa: F401
 from app.core.database import open_database
-from app.core.jobs import JobContext
 from app.core.logging import configure_logging
 from app.core.settings import ProductionSettings, load_settings
 from app.gateways import create_gateways
+from app.job_processing import JobContext
 from app.jobs import JOBS, Job
 
 UNLIMITED_RETRIES = -1

@@ -7,9 +7,9 @@ from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from app.app_factory import create_app
-from app.core.jobs import JobContext
 from app.core.logging import configure_logging
 from app.core.tasks import run_in_background
+from app.job_processing import JobContext
 from app.jobs import JOBS
 from dev.gateways import create_stand_in_gateways
 from dev.router import router as dev_router

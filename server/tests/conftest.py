@@ -9,7 +9,7 @@ from sqlmodel import insert, select
 
 from app.app_factory import create_app
 from app.catalog.models import Product
-from app.core.jobs import JobContext
+from app.job_processing import JobContext
 from app.models import metadata
 from dev.gateways import create_stand_in_gateways
 from tests.support.client import ApiClient, register_user

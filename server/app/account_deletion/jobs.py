@@ -6,8 +6,8 @@ from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
-from app.core.jobs import JobContext, process_due_rows
 from app.deliveries.models import ProofOfDelivery, UnattachedPhoto
+from app.job_processing import JobContext, process_due_rows
 from app.orders.models import CLOSED_STATUSES, Actor, Order, OrderEvent, Project
 from app.orders.rules import NO_PROJECT_KEY
 from app.redemptions.models import SETTLED_STATUSES, Redemption

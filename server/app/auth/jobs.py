@@ -5,7 +5,7 @@ from sqlmodel import col, delete
 from app.auth.models import AuthSession, SignInCode, SignInThrottle
 from app.auth.service import SEND_LIMIT_WINDOW
 from app.core.clock import get_current_time
-from app.core.jobs import JobContext
+from app.job_processing import JobContext
 
 THROTTLE_RETENTION = timedelta(days=1)
 

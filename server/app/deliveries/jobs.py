@@ -3,9 +3,9 @@ from functools import partial
 from sqlmodel import col, exists
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.core.jobs import JobContext, process_due_rows
 from app.deliveries.models import UnattachedPhoto
 from app.gateways.media import MediaStore
+from app.job_processing import JobContext, process_due_rows
 from app.orders.models import CLOSED_STATUSES, Order
 
 

@@ -8,7 +8,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
 from app.core.database import fetch_rows
-from app.core.jobs import PROVIDER_CONCURRENCY, JobContext, process_due_rows
 from app.gateways.push import (
     PushData,
     PushDeliveryError,
@@ -16,6 +15,7 @@ from app.gateways.push import (
     PushMessage,
     PushTokenExpiredError,
 )
+from app.job_processing import PROVIDER_CONCURRENCY, JobContext, process_due_rows
 from app.notifications.models import Device, Notification
 from app.notifications.rendering import SELECT_NOTIFICATIONS, render_notification
 from app.users.models import User

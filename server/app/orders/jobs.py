@@ -2,7 +2,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
-from app.core.jobs import JobContext, process_due_rows
+from app.job_processing import JobContext, process_due_rows
 from app.orders.models import Actor, Order, OrderAction, OrderStatus
 from app.orders.rules import AUTO_COMPLETE_DELAY
 from app.orders.service import apply_transition

@@ -5,8 +5,8 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.clock import get_current_time
-from app.core.jobs import PROVIDER_CONCURRENCY, JobContext, process_due_rows
 from app.gateways.payout import PayoutGateway, PayoutOutcome, PayoutRequest
+from app.job_processing import PROVIDER_CONCURRENCY, JobContext, process_due_rows
 from app.redemptions.models import Redemption
 from app.redemptions.settlement import lock_redemption, settle_redemption, start_processing
 

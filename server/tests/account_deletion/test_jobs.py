@@ -101,7 +101,7 @@ async def test_redemption_that_settles_later_is_erased(
 async def test_waiting_account_does_not_block_a_later_one(
     create_order, mistri, architect, dealer, job_context, clock, monkeypatch
 ):
-    monkeypatch.setattr("app.core.jobs.MAX_ROWS_PER_RUN", 1)
+    monkeypatch.setattr("app.job_processing.MAX_ROWS_PER_RUN", 1)
     await create_order("dispatched")
     closed_order = await create_order_in_status(architect, dealer, "cancelled")
     await delete_and_erase(mistri, job_context)

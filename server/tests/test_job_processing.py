@@ -1,7 +1,7 @@
 import asyncio
 
 from app.catalog.models import Product
-from app.core.jobs import process_due_rows
+from app.job_processing import process_due_rows
 
 
 async def process_active_products(job_context, process_row, **options):

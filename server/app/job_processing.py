@@ -1,3 +1,5 @@
+"""What every job shares: its context, and the loop that claims its due rows."""
+
 import asyncio
 import logging
 from collections.abc import Awaitable, Callable
