@@ -1,4 +1,4 @@
-"""Registers every table, for entry points that do not import the routers."""
+"""The metadata of every table, which importing its model registers."""
 
 from sqlmodel import SQLModel
 

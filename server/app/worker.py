@@ -14,7 +14,6 @@ from redis import exceptions as redis_errors
 from redis.asyncio.retry import Retry
 from redis.backoff import ConstantBackoff
 
-import app.models  # noqa: F401
 from app.core.database import open_database
 from app.core.logging import configure_logging
 from app.core.settings import ProductionSettings, load_settings

@@ -1,4 +1,4 @@
-"""Routes that read and steer the stand-in gateways."""
+"""Routes that read and configure the stand-in gateways."""
 
 from typing import Annotated
 

@@ -61,7 +61,7 @@ async def erase_user_data(session: AsyncSession, user: User) -> None:
     await session.exec(delete(Project).where(col(Project.requester_id) == user.id))
     open_order_count = await erase_closed_orders(session, user.id)
     unsettled_count = await erase_settled_redemptions(session, user.id)
-    if open_order_count == unsettled_count == 0:
+    if open_order_count == 0 and unsettled_count == 0:
         user.erased_at = get_current_time()
 
 

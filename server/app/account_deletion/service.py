@@ -18,7 +18,7 @@ CANCEL_UNDISPATCHED = {
 }
 ACTIONS_ON_DELETION = {
     Actor.REQUESTER: CANCEL_UNDISPATCHED,
-    # A deleted dealer can submit no POD, so an operator finishes the orders on the road.
+    # A deleted dealer can submit no POD, so an operator decides their dispatched orders.
     Actor.DEALER: {**CANCEL_UNDISPATCHED, OrderStatus.DISPATCHED: OrderAction.FLAG_MISSING_POD},
 }
 

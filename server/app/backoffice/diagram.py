@@ -57,7 +57,7 @@ def build_diagram(site_pin: GeoPoint, captured_pin: GeoPoint, accuracy_m: float)
             radius=round(radius_m * scale, 1),
         )
 
-    compass_index = round(bearing / math.tau * len(COMPASS_POINTS))
+    compass_index = round(bearing / math.tau * len(COMPASS_POINTS)) % len(COMPASS_POINTS)
     return DistanceDiagram(
         site=build_circle(0, MAX_DISTANCE_M),
         capture=build_circle(distance_m, accuracy_m),

@@ -44,8 +44,9 @@ def format_weight(quantity_kg: Decimal) -> str:
 
 def format_distance(distance_m: float, limit_m: int) -> str:
     """A distance beyond `limit_m` never rounds down to it: 300.2 m reads "301 m"."""
-    distance_m = min(distance_m, MAX_DISPLAYED_DISTANCE_M)
-    rounded_m = max(round(distance_m), limit_m + 1 if distance_m > limit_m else 0)
+    rounded_m = round(min(distance_m, MAX_DISPLAYED_DISTANCE_M))
+    if distance_m > limit_m and rounded_m == limit_m:
+        rounded_m += 1
     if rounded_m < METRES_PER_KILOMETRE:
         return f"{rounded_m}\N{NO-BREAK SPACE}m"
     return f"{format_number(round(rounded_m / METRES_PER_KILOMETRE, 1))}\N{NO-BREAK SPACE}km"

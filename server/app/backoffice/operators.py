@@ -3,7 +3,7 @@
 import re
 
 from pwdlib import PasswordHash
-from sqlmodel import col, delete, select
+from sqlmodel import delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.backoffice.models import Operator, OperatorSession
@@ -64,8 +64,7 @@ async def create_operator(
 
 
 async def revoke_sessions(session: AsyncSession, operator: Operator) -> None:
-    is_own = col(OperatorSession.operator_id) == operator.id
-    await session.exec(delete(OperatorSession).where(is_own))
+    await session.exec(delete(OperatorSession).filter_by(operator_id=operator.id))
 
 
 async def reset_password(session: AsyncSession, username: str, password: str) -> None:

@@ -19,7 +19,7 @@ from app.points.rules import calculate_line_points, get_tier_rule
 from app.users.models import USER_DISPLAY_NAME, User
 
 RECENT_DELIVERY_COUNT = 100
-# The review page remarks on a capture time that differs from the server's times by more.
+# The largest difference between captured_at and the server's times that the page does not report.
 CLOCK_TOLERANCE = timedelta(minutes=15)
 
 

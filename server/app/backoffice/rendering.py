@@ -20,6 +20,13 @@ from app.redemptions.rules import REVIEW_WINDOW, RUPEES_PER_POINT
 BASE_PATH = "/backoffice"
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 
+
+def compute_static_version() -> int:
+    """Return a checksum for the URLs of the styles and icons, which invalidates cached copies."""
+    paths = sorted(STATIC_DIRECTORY.glob("*.*"))
+    return crc32(b"".join(path.read_bytes() for path in paths))
+
+
 environment = Environment(
     loader=PackageLoader("app.backoffice"),
     autoescape=True,
@@ -38,8 +45,7 @@ environment.globals.update(
     MISSING_POD_DELAY=MISSING_POD_DELAY,
     REVIEW_WINDOW=REVIEW_WINDOW,
     RUPEES_PER_POINT=RUPEES_PER_POINT,
-    # Part of the URLs of the styles and icons, so that a release replaces cached copies.
-    STATIC_VERSION=crc32(b"".join(map(Path.read_bytes, sorted(STATIC_DIRECTORY.glob("*.*"))))),
+    STATIC_VERSION=compute_static_version(),
     create_form_id=uuid4,
     get_csrf_token=get_csrf_token,
 )

@@ -72,7 +72,7 @@ async def create_session(
     await record_attempt(session, username_digest, client_address)
     operator = await find_operator(session, username)
     password_hash = operator.password_hash if operator else None
-    # Makes the attempt count whatever follows, and releases the connection while Argon2 runs.
+    # Stores the attempt even if sign-in fails, and releases the connection while Argon2 runs.
     await session.commit()
 
     is_correct = await asyncio.get_running_loop().run_in_executor(

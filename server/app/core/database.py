@@ -16,7 +16,7 @@ from app.core.settings import DatabaseSettings
 POOL_SIZE = 16
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
-# Without it, a statement sent to a host that has vanished waits for minutes of retransmissions.
+# Without it, a statement sent to an unreachable host waits for minutes of retransmissions.
 TCP_USER_TIMEOUT_MS = 10_000
 
 SessionFactory = async_sessionmaker[AsyncSession]

@@ -25,22 +25,22 @@ from app.orders.models import (
     Project,
     has_status,
 )
-from app.orders.summaries import FILTER_CONDITIONS, build_summary_fields, select_summaries
+from app.orders.summaries import IS_DISPATCHED_ON_DAY, build_summary_fields, select_summaries
 from app.points.models import Wallet
 from app.points.queries import build_wallet, list_transactions
 from app.users.models import Role
 from app.users.schemas import UserProfile
 
 PREVIEW_ORDER_COUNT = {Actor.REQUESTER: 3, Actor.DEALER: 5}
-RECENT_TRANSACTIONS = PageQuery(limit=5)
-RECENT_PROJECTS = PageQuery(limit=3)
+RECENT_TRANSACTIONS_QUERY = PageQuery(limit=5)
+RECENT_PROJECTS_QUERY = PageQuery(limit=3)
 
 COUNT_UNREAD_NOTIFICATIONS = select(func.count()).where(
     col(Notification.user_id) == bindparam("user_id"), not_(col(Notification.is_read))
 )
 COUNT_PROJECTS = select(func.count()).where(col(Project.requester_id) == bindparam("user_id"))
 COUNT_DISPATCHES = select(func.count()).where(
-    col(Order.dealer_id) == bindparam("user_id"), FILTER_CONDITIONS["dispatch_day_start"]
+    col(Order.dealer_id) == bindparam("user_id"), IS_DISPATCHED_ON_DAY
 )
 
 
@@ -74,12 +74,12 @@ SELECT_DEALER_TOTALS = add_columns(
 
 @cache
 def build_preview_statement(party: Actor, status: OrderStatus) -> ColumnSelect:
-    """The most urgent orders: by preferred date before dispatch, and by time waited after it."""
-    urgency = col(Order.preferred_date) if status is OrderStatus.ACCEPTED else col(Order.updated_at)
+    """Sort accepted orders by preferred_date, and the others by updated_at, earliest first."""
+    sort_column = Order.preferred_date if status is OrderStatus.ACCEPTED else Order.updated_at
     return (
         select_summaries(party)
         .where(has_status(status))
-        .order_by(urgency, col(Order.order_number))
+        .order_by(col(sort_column), col(Order.order_number))
         .limit(PREVIEW_ORDER_COUNT[party])
     )
 
@@ -102,7 +102,7 @@ async def fetch_requester_fields(
     session: AsyncSession, user_id: UUID, totals_statement: ColumnSelect
 ) -> RowDict:
     totals = await fetch_totals(session, totals_statement, user_id=user_id)
-    transactions = await list_transactions(session, user_id, RECENT_TRANSACTIONS)
+    transactions = await list_transactions(session, user_id, RECENT_TRANSACTIONS_QUERY)
     delivered_orders = await list_preview_orders(
         session, user_id, Actor.REQUESTER, OrderStatus.DELIVERED, totals
     )
@@ -120,7 +120,7 @@ async def get_mistri_dashboard(session: AsyncSession, user_id: UUID) -> MistriDa
 
 async def get_architect_dashboard(session: AsyncSession, user_id: UUID) -> ArchitectDashboard:
     fields = await fetch_requester_fields(session, user_id, SELECT_ARCHITECT_TOTALS)
-    projects = await list_projects(session, user_id, RECENT_PROJECTS)
+    projects = await list_projects(session, user_id, RECENT_PROJECTS_QUERY)
     return ArchitectDashboard(**fields, role=Role.ARCHITECT, projects=projects.items)
 
 

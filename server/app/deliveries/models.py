@@ -17,7 +17,7 @@ class ProofOfDelivery(TableModel, table=True):
     distance_m: float | None
     is_mock_location: bool
     note: str | None
-    # The phone's clock, which no rule trusts. Order.pod_received_at is the server's.
+    # From the phone's clock, so no rule reads it. Rules use Order.pod_received_at.
     captured_at: datetime
 
 

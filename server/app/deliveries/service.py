@@ -23,7 +23,7 @@ from app.users.schemas import UserProfile
 
 # The app translates this exact text.
 LOCATION_UNAVAILABLE_NOTE = "location unavailable"
-# Bounds an order's storage, with ample room for uploads whose response was lost.
+# Bounds an order's storage, with a margin for uploads that are retried after a lost response.
 MAX_UNATTACHED_PHOTO_COUNT = 60
 
 

@@ -19,7 +19,7 @@ KEEPALIVE_IDLE_SECONDS = 30
 
 
 class Subscription:
-    """The resources that one socket has yet to announce; a set, so a slow client is bounded."""
+    """The resources that one socket has yet to send. A set bounds a slow client's backlog."""
 
     def __init__(self) -> None:
         self._resources: set[Resource] = set()

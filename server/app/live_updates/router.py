@@ -46,7 +46,7 @@ async def send_updates(websocket: WebSocket, subscription: Subscription, token: 
     await websocket.send_json({"type": "ready"})
     while True:
         resources = await subscription.take_resources()
-        # Sign-out and account deletion announce themselves as a profile update.
+        # Sign-out and account deletion publish a profile update.
         if Resource.PROFILE in resources:
             await authenticate_socket(websocket, token)
         await websocket.send_json({"type": "update", "resources": resources})
@@ -59,7 +59,7 @@ async def serve_socket(websocket: WebSocket) -> None:
     with listener.subscribe_user(user_id) as subscription:
         async with asyncio.TaskGroup() as tasks:
             tasks.create_task(send_updates(websocket, subscription, token))
-            # Only a read notices a disconnect or a server shutdown.
+            # Only a read detects a disconnect or a server shutdown.
             while True:
                 await receive_text(websocket)
 
@@ -75,7 +75,7 @@ async def stream_live_updates(websocket: WebSocket) -> None:
     except* TRANSIENT_ERRORS:
         close_code = status.WS_1013_TRY_AGAIN_LATER
     except* WebSocketDisconnect:
-        close_code = None
+        pass
     if close_code is not None:
         with suppress(WebSocketDisconnect):
             await websocket.close(close_code)

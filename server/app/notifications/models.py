@@ -31,7 +31,7 @@ class DevicePlatform(StrEnum):
 
 
 class Notification(TableModel, table=True):
-    """Holds no text, so it follows the reader's language and forgets a deleted user's name."""
+    """Holds no text, so it follows the reader's language and keeps no deleted user's name."""
 
     __tablename__ = "notifications"
     __table_args__ = (

@@ -150,7 +150,7 @@ COUNTERPARTY_ID = {Actor.REQUESTER: col(Order.dealer_id), Actor.DEALER: col(Orde
 
 
 def has_status(*statuses: OrderStatus) -> ColumnElement[bool]:
-    """Compare with constants: a prepared plan takes a parameter for a status of average share."""
+    """Use literals: with bound parameters, a prepared plan ignores each status's selectivity."""
     return col(Order.status).in_([literal_column(f"'{status.value}'") for status in statuses])
 
 

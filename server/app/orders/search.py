@@ -10,7 +10,7 @@ from app.core.inputs import convert_digits_to_ascii
 from app.orders.models import COUNTERPARTY_ID, PARTY_ID, Actor, Order
 from app.users.models import USER_DISPLAY_NAME, User
 
-# A subquery, so that PostgreSQL converts the pattern once, where ILIKE does for every row.
+# A subquery, so that PostgreSQL lower-cases the pattern once; ILIKE does it for every row.
 LOWER_CASE_PATTERN = select(func.lower(bindparam("search_pattern"))).scalar_subquery()
 
 

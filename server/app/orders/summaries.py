@@ -48,14 +48,15 @@ SELECT_PARTY = select(
 )
 
 DISPATCH_DAY_START = bindparam("dispatch_day_start", type_=UTCDateTime)
-# Keyed by the parameter whose presence switches the condition on.
+# Without the upper bound, a prepared plan expects many matches and ignores the index.
+IS_DISPATCHED_ON_DAY = and_(
+    col(Order.dispatched_at) >= DISPATCH_DAY_START,
+    col(Order.dispatched_at) < DISPATCH_DAY_START + timedelta(days=1),
+)
+# Keyed by the parameter whose presence enables the condition.
 FILTER_CONDITIONS = {
     "project_key": col(Order.project_key) == bindparam("project_key"),
-    # Without the upper bound, a prepared plan expects many matches and ignores the index.
-    "dispatch_day_start": and_(
-        col(Order.dispatched_at) >= DISPATCH_DAY_START,
-        col(Order.dispatched_at) < DISPATCH_DAY_START + timedelta(days=1),
-    ),
+    "dispatch_day_start": IS_DISPATCHED_ON_DAY,
 }
 
 

@@ -45,7 +45,7 @@ TRANSITIONS: dict[tuple[Status, Actor], dict[Action, Transition]] = {
         Action.COMPLETE: Transition(Status.COMPLETED, requires_reason=True),
         Action.CANCEL: Transition(Status.CANCELLED, requires_reason=True),
     },
-    # Account deletion uses these, so that no order waits for a user who is gone.
+    # Account deletion uses these, so that no order waits for a deleted user.
     (Status.REQUESTED, Actor.SYSTEM): {Action.CANCEL: Transition(Status.CANCELLED)},
     (Status.ACCEPTED, Actor.SYSTEM): {Action.CANCEL: Transition(Status.CANCELLED)},
     (Status.DISPATCHED, Actor.SYSTEM): {

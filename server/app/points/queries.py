@@ -8,10 +8,7 @@ from app.core.pagination import PageQuery, fetch_page, paginate_newest_first
 from app.orders.models import Order, OrderLine
 from app.points.models import PointTransaction, Wallet
 from app.points.rules import get_tier_rule
-from app.points.schemas import (
-    TransactionPage,
-    WalletPublic,
-)
+from app.points.schemas import TransactionPage, WalletPublic
 from app.redemptions.models import Redemption
 
 SELECT_WALLET = select_columns(Wallet.balance, Wallet.lifetime_points).where(

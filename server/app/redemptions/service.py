@@ -55,14 +55,15 @@ async def count_remaining_today(session: AsyncSession, user_id: UUID) -> int:
     return max(DAILY_LIMIT - used_count, 0)
 
 
-async def exceeds_review_threshold(
-    session: AsyncSession, settings: Settings, user: UserProfile, points: int
-) -> bool:
-    params = {"user_id": user.id, "since": get_current_time() - REVIEW_WINDOW}
-    total_points = points + (await session.exec(SUM_PHONE_POINTS, params=params)).one()
-    if user.is_verified:
-        return total_points > settings.verified_review_threshold_points
-    return total_points > settings.review_threshold_points
+async def sum_recent_redeemed_points(session: AsyncSession, user_id: UUID) -> int:
+    params = {"user_id": user_id, "since": get_current_time() - REVIEW_WINDOW}
+    return (await session.exec(SUM_PHONE_POINTS, params=params)).one()
+
+
+def get_review_threshold(settings: Settings, *, is_verified: bool) -> int:
+    if is_verified:
+        return settings.verified_review_threshold_points
+    return settings.review_threshold_points
 
 
 async def create_redemption(
@@ -86,7 +87,8 @@ async def create_redemption(
             ErrorCode.REDEMPTION_LIMIT_REACHED, f"The limit is {DAILY_LIMIT} redemptions a day"
         )
 
-    requires_review = await exceeds_review_threshold(session, settings, user, request.points)
+    total_points = request.points + await sum_recent_redeemed_points(session, user.id)
+    requires_review = total_points > get_review_threshold(settings, is_verified=user.is_verified)
     redemption = Redemption(
         user_id=user.id,
         idempotency_key=idempotency_key,

@@ -112,7 +112,7 @@ async def claim_redemption(
 ) -> None:
     """Reserve a redemption for a manual payment."""
     if has_provider:
-        raise RedemptionStageError("The payout job owns payable redemptions when has_provider")
+        raise RedemptionStageError("A manual claim requires that no payout provider is configured")
     await start_processing(session, await lock_in_stage(session, redemption_id, Stage.PAYABLE))
 
 

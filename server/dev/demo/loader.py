@@ -8,7 +8,6 @@ import time_machine
 from sqlmodel import select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-import app.models  # noqa: F401
 from app.backoffice.models import OperatorAction
 from app.core.clock import get_current_time
 from app.core.database import open_database
@@ -85,7 +84,7 @@ async def redeem_points(context: DemoContext, demo: DemoRedemption, session: Asy
         await record_action(session, OperatorAction.CLAIM_REDEMPTION, created.id, "To pay by hand")
 
 
-async def read_notifications(context: DemoContext, session: AsyncSession) -> None:
+async def mark_all_notifications_read(context: DemoContext, session: AsyncSession) -> None:
     for profile in context.profiles.values():
         await mark_notifications_read(session, profile.id)
 
@@ -94,7 +93,7 @@ def list_steps(context: DemoContext) -> list[Step]:
     steps = [
         Step(calculate_start_time(days_ago=96), create_demo_operator),
         Step(calculate_start_time(days_ago=95), partial(register_users, context)),
-        Step(calculate_start_time(days_ago=0.25), partial(read_notifications, context)),
+        Step(calculate_start_time(days_ago=0.25), partial(mark_all_notifications_read, context)),
     ]
     for index, order in enumerate(DEMO_ORDERS):
         steps.extend(OrderReplay(context, order, index).list_steps())

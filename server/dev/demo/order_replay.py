@@ -4,7 +4,6 @@ from datetime import timedelta
 from decimal import Decimal
 from functools import partial
 from io import BytesIO
-from itertools import cycle, islice
 from pathlib import Path
 from uuid import UUID
 
@@ -29,7 +28,7 @@ from dev.demo.users import DemoUser
 PHOTOS = [path.read_bytes() for path in sorted((Path(__file__).parent / "photos").glob("*.jpg"))]
 VEHICLE_NUMBERS = ("UP78 BT 4521", "UP78 CN 0937", "UP77 AT 6614")
 TYPICAL_DURATION = timedelta(hours=29)
-MISSING_POD_DELAY = timedelta(days=9)
+OPERATOR_FLAG_DELAY = timedelta(days=9)
 
 
 class OrderReplay:
@@ -47,6 +46,7 @@ class OrderReplay:
         as_dealer = partial(self.apply_action, order.dealer)
         as_requester = partial(self.apply_action, order.site.requester)
         start = calculate_start_time(order.days_ago)
+        # Steps run at fractions of `duration`, which ends before the current time.
         duration = min(TYPICAL_DURATION, (get_current_time() - start) * 0.98)
 
         yield Step(start, self.create_order)
@@ -66,7 +66,7 @@ class OrderReplay:
         if status is OrderStatus.DISPATCHED:
             return
         if order.pod is None:
-            yield Step(start + MISSING_POD_DELAY, self.flag_missing_pod)
+            yield Step(start + OPERATOR_FLAG_DELAY, self.flag_missing_pod)
             return
         yield Step(start + duration * 0.93, partial(self.submit_pod, order.pod))
         end = start + duration
@@ -112,8 +112,8 @@ class OrderReplay:
 
     async def submit_pod(self, pod: DemoPod, session: AsyncSession) -> None:
         dealer, site = self.context.profiles[self.order.dealer], self.order.site
-        photos = islice(cycle(PHOTOS), self.index, self.index + pod.photo_count)
-        files = [BytesIO(photo) for photo in photos]
+        photo_indexes = range(self.index, self.index + pod.photo_count)
+        files = [BytesIO(PHOTOS[index % len(PHOTOS)]) for index in photo_indexes]
         photo_keys = await store_photos(session, self.context.media, dealer, self.order_id, files)
         captured_pin = None
         if pod.distance_m is not None:

@@ -16,7 +16,6 @@ from app.backoffice.queues import (
     count_queues,
     list_redemption_queue,
 )
-from app.core.clock import get_current_time
 from app.core.database import RowDict, fetch_rows, select_columns
 from app.core.dependencies import SettingsDep
 from app.core.errors import ApiError, ErrorCode
@@ -28,8 +27,7 @@ from app.points.models import PointTransaction
 from app.points.queries import get_wallet
 from app.redemptions import settlement
 from app.redemptions.models import Redemption, RedemptionKind
-from app.redemptions.rules import REVIEW_WINDOW
-from app.redemptions.service import SUM_PHONE_POINTS
+from app.redemptions.service import get_review_threshold, sum_recent_redeemed_points
 from app.users.models import USER_DISPLAY_NAME, User
 
 RECENT_AWARD_COUNT = 100
@@ -139,7 +137,6 @@ async def show_redemption(
     session = context.session
     redemption = await get_redemption(session, redemption_id)
     user = await session.get_one(User, redemption.user_id)
-    window_params = {"user_id": user.id, "since": get_current_time() - REVIEW_WINDOW}
     return await context.render_page(
         "redemptions/detail.html",
         redemption=redemption,
@@ -147,12 +144,8 @@ async def show_redemption(
         has_provider=context.has_provider,
         user=user,
         wallet=await get_wallet(session, user.id),
-        redeemed_points=await session.scalar(SUM_PHONE_POINTS, window_params),
-        threshold_points=(
-            settings.verified_review_threshold_points
-            if user.is_verified
-            else settings.review_threshold_points
-        ),
+        redeemed_points=await sum_recent_redeemed_points(session, user.id),
+        threshold_points=get_review_threshold(settings, is_verified=user.is_verified),
         counterparties=await sum_awards_by_counterparty(session, user.id),
         history=await list_history(session, redemption_id),
     )

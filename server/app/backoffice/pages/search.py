@@ -1,5 +1,4 @@
 import re
-from contextlib import suppress
 
 from fastapi import APIRouter, Response
 from sqlmodel import select
@@ -12,7 +11,7 @@ from app.orders.models import Order
 from app.orders.search import parse_order_number
 from app.users.models import User
 
-# A longer number is taken for a mistyped phone.
+# A longer number is treated as a mistyped phone number.
 MAX_ORDER_NUMBER = 99_999_999
 ORDER_NUMBER_SEPARATORS = re.compile(r"number|no|[\s,.:]", re.IGNORECASE)
 
@@ -20,9 +19,10 @@ router = APIRouter()
 
 
 def read_phone(search: str) -> str | None:
-    with suppress(InvalidValueError):
+    try:
         return normalize_phone(search)
-    return None
+    except InvalidValueError:
+        return None
 
 
 def read_order_number(search: str) -> int | None:
