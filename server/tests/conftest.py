@@ -53,7 +53,7 @@ async def initial_products(running_app):
 
 @pytest.fixture
 def clock():
-    """Stands still at START_TIME until a test moves it."""
+    """Frozen at START_TIME until a test moves it."""
     with time_machine.travel(START_TIME.timestamp(), tick=False) as traveller:
         yield traveller
 

@@ -29,7 +29,9 @@ async def unsettled_redemption(mistri, call_service, job_context):
     return redemption
 
 
-async def test_closed_order_loses_the_requesters_data(create_order, mistri, dealer, job_context):
+async def test_requesters_data_is_erased_from_a_closed_order(
+    create_order, mistri, dealer, job_context
+):
     order = await create_order("completed", note="Blue gate", projectName="Own house")
 
     await delete_and_erase(mistri, job_context)
@@ -48,7 +50,7 @@ async def test_requesters_reasons_are_erased(create_order, mistri, dealer, job_c
     assert (await get_order(dealer, order))["events"][-1]["reason"] is None
 
 
-async def test_photos_leave_the_media_store(create_order, mistri, client, job_context):
+async def test_photos_are_deleted_from_the_media_store(create_order, mistri, client, job_context):
     order = await create_order("completed")
     await delete_and_erase(mistri, job_context)
 

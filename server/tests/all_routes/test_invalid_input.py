@@ -2,8 +2,6 @@
 
 import json
 from copy import deepcopy
-from functools import reduce
-from operator import getitem
 
 import pytest
 
@@ -30,7 +28,10 @@ def list_leaf_paths(value):
 async def send_literal(request, path, literal):
     """Send `request` with the JSON text `literal` at `path` of its body."""
     body = deepcopy(request.body)
-    reduce(getitem, path[:-1], body)[path[-1]] = "PLACEHOLDER"
+    parent = body
+    for key in path[:-1]:
+        parent = parent[key]
+    parent[path[-1]] = "PLACEHOLDER"
     content = json.dumps(body).replace('"PLACEHOLDER"', literal)
     return await request.send(content=content, headers=JSON_HEADERS)
 

@@ -36,7 +36,8 @@ async def post_code(client, code, phone=PHONE):
 
 
 async def post_wrong_codes(client, attempt_count):
-    return [await post_code(client, WRONG_CODE) for _ in range(attempt_count)][-1]
+    responses = [await post_code(client, WRONG_CODE) for _ in range(attempt_count)]
+    return responses[-1]
 
 
 @pytest.fixture

@@ -22,7 +22,7 @@ UNKNOWN_ID = UUID(int=1)
         "/redemptions?queue=other",
     ],
 )
-async def test_unknown_address_shows_the_not_found_page(operator, path):
+async def test_unknown_url_shows_the_not_found_page(operator, path):
     response = await operator.get(path)
 
     assert (response.status_code, get_text(response, "h1")) == (404, "Page not found")

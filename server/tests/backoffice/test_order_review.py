@@ -79,7 +79,7 @@ async def test_deleted_party_has_no_points_at_stake(operator, create_order, mist
     assert list_texts(await open_order(operator, order), ".totals dd") == ["+0", "+100"]
 
 
-async def test_erased_order_says_so(operator, create_order, mistri, job_context):
+async def test_erased_order_shows_a_notice(operator, create_order, mistri, job_context):
     order = await create_order("completed")
     await mistri.delete("/me")
     await erase_deleted_accounts(job_context)

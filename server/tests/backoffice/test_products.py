@@ -71,13 +71,13 @@ async def test_first_of_two_racing_rates_wins(app, operator, second_operator, mi
     assert (await get_rebar(mistri))["pointsPerTonne"] == 60
 
 
-async def test_product_can_be_switched_off(operator, mistri, path):
+async def test_product_can_be_deactivated(operator, mistri, path):
     await operator.submit_form(path, "deactivate_product")
 
     assert (await get_rebar(mistri))["active"] is False
 
 
-async def test_product_can_be_switched_on_again(operator, mistri, path):
+async def test_product_can_be_reactivated(operator, mistri, path):
     await operator.submit_form(path, "deactivate_product")
 
     await operator.submit_form(path, "activate_product")

@@ -69,7 +69,7 @@ async def test_next_review_opens_the_oldest_delivery(operator, create_order):
     assert list_texts(await operator.get("/flagged/next"), "h1") == format_titles(oldest_order)
 
 
-async def test_next_review_of_an_empty_queue_says_so(operator):
+async def test_next_review_of_an_empty_queue_shows_the_empty_state(operator):
     response = await operator.get("/flagged/next")
 
     assert get_text(response, ".empty-state strong") == "No more deliveries to review"

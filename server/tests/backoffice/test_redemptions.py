@@ -124,7 +124,7 @@ async def test_rejection_racing_a_release_is_refused(app, operator, second_opera
     assert (response.status_code, await get_balance(mistri)) == (409, 1000)
 
 
-async def test_second_claim_is_told_who_was_first(app, operator, second_operator, payable):
+async def test_refused_claim_names_the_first_operator(app, operator, second_operator, payable):
     first_form = await operator.open_form(get_path(payable), "claim")
     second_form = await second_operator.open_form(get_path(payable), "claim")
 

@@ -88,7 +88,7 @@ async def test_sign_in_returns_to_the_requested_page(browser):
 
 
 @pytest.mark.parametrize("next_url", ["https://other.test/", "//other.test/backoffice/", "/health"])
-async def test_sign_in_never_leaves_the_back_office(browser, next_url):
+async def test_sign_in_ignores_an_external_next_url(browser, next_url):
     response = await browser.sign_in("priya", path=f"/sign-in?next={next_url}")
 
     assert response.url == "https://api.test/backoffice/"

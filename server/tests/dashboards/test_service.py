@@ -1,5 +1,7 @@
 from datetime import datetime
 
+import pytest
+
 from tests.support.orders import create_order_in_status
 from tests.support.points import add_balance
 
@@ -61,14 +63,20 @@ async def test_last_five_transactions_are_shown(mistri, call_service):
     assert [transaction["points"] for transaction in transactions] == [6, 5, 4, 3, 2]
 
 
-async def test_architect_sees_the_latest_three_of_all_projects(architect, dealer):
+@pytest.fixture
+async def four_projects(architect, dealer):
     for name in "ABCD":
         await create_order_in_status(architect, dealer, projectName=name)
 
-    dashboard = await architect.get_json("/dashboard")
 
-    assert [project["name"] for project in dashboard["projects"]] == ["D", "C", "B"]
-    assert dashboard["projectCount"] == 4
+async def test_architect_sees_the_latest_three_projects(architect, four_projects):
+    projects = await get_dashboard_field(architect, "projects")
+
+    assert [project["name"] for project in projects] == ["D", "C", "B"]
+
+
+async def test_project_count_includes_projects_not_shown(architect, four_projects):
+    assert await get_dashboard_field(architect, "projectCount") == 4
 
 
 async def test_orders_to_dispatch_sort_by_preferred_date(create_order, dealer):

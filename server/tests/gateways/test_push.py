@@ -37,12 +37,14 @@ async def test_request_follows_the_contract(endpoint, provider):
     }
 
 
-async def test_idempotency_key_is_stable_for_each_device(endpoint, provider):
-    for push_token in ("token-1", "token-1", "token-2"):
-        await send_message(endpoint, push_token)
+@pytest.mark.parametrize(("second_token", "expected_count"), [("token-1", 1), ("token-2", 2)])
+async def test_each_device_has_one_idempotency_key(
+    endpoint, provider, second_token, expected_count
+):
+    await send_message(endpoint, "token-1")
+    await send_message(endpoint, second_token)
 
-    first, retry, other_device = [headers["Idempotency-Key"] for headers, _ in provider.requests]
-    assert first == retry != other_device
+    assert len({headers["Idempotency-Key"] for headers, _ in provider.requests}) == expected_count
 
 
 @pytest.mark.parametrize(

@@ -1,4 +1,4 @@
-"""Each dependency goes away and returns, while the API process keeps running."""
+"""Each dependency stops and restarts, while the API process keeps running."""
 
 import asyncio
 

@@ -15,7 +15,7 @@ COUNT_BLOCKED_CONNECTIONS = text(
 
 
 async def fill_connection_pool(session_factory):
-    """Without open connections, one request would finish while its rival is still connecting."""
+    """Without open connections, one request would finish while the other is still connecting."""
     async with AsyncExitStack() as stack:
         for _ in range(POOL_SIZE):
             session = await stack.enter_async_context(session_factory())
