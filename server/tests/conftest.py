@@ -11,7 +11,9 @@ from app.app_factory import create_app
 from app.catalog.models import Product
 from app.job_processing import JobContext
 from app.models import metadata
+from dev.database import connect_to_server
 from dev.gateways import create_stand_in_gateways
+from dev.settings import DevSettings
 from tests.support.client import ApiClient, register_user
 from tests.support.database import create_test_database
 from tests.support.orders import create_order_in_status
@@ -23,6 +25,15 @@ START_TIME = datetime.fromisoformat("2027-08-17T06:00:00Z")
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
+
+
+def pytest_sessionstart():
+    """Exit with one line if DATABASE_URL is unreachable, before the worker processes start."""
+    try:
+        with connect_to_server(DevSettings()):
+            pass
+    except SystemExit as error:
+        pytest.exit(str(error), returncode=1)
 
 
 @pytest.fixture(scope="session")

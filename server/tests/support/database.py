@@ -1,7 +1,6 @@
 import os
 from contextlib import contextmanager
 
-import pytest
 from sqlalchemy import make_url
 
 from app.core.settings import Settings
@@ -16,10 +15,7 @@ def create_test_database(label):
     dev_url = make_url(str(DevSettings().database_url))
     test_url = dev_url.set(database=f"test_{label}_{os.getpid()}_{dev_url.database}"[:63])
     settings = Settings(database_url=test_url.render_as_string(hide_password=False), **API_SETTINGS)
-    try:
-        drop_database(settings)
-    except SystemExit as error:
-        pytest.exit(str(error), returncode=1)
+    drop_database(settings)
     try:
         prepare_database(settings)
         yield settings
