@@ -42,6 +42,14 @@ function removeFromDashboard(queryClient, orderId) {
   }));
 }
 
+/** Keeps Capture reachable when the connection is lost between a dispatch and its refetch. */
+function addToAwaitingProof(queryClient, order) {
+  updateCachedData(queryClient, queryKeys.dashboard, (dashboard) => ({
+    ...dashboard,
+    awaitingProof: [order, ...dashboard.awaitingProof],
+  }));
+}
+
 /**
  * Caches an order that the user has just changed, and refetches whatever shows it. Until a slow
  * refetch returns, no screen offers the same action again.
@@ -50,6 +58,7 @@ export function storeChangedOrder(queryClient, order) {
   queryClient.setQueryData(queryKeys.order(order.id), order);
   updateCachedLists(queryClient, order);
   removeFromDashboard(queryClient, order.id);
+  if (order.allowedActions.includes('submit_pod')) addToAwaitingProof(queryClient, order);
   invalidateResources(queryClient, ['orders', 'wallet']);
 }
 

@@ -102,6 +102,18 @@ describe('an order to dispatch', () => {
       { vehicleNumber: 'UP78 AB 1234' },
     ]);
   });
+
+  test('offers Capture after its dispatch, without a refetch', async () => {
+    api
+      .onPost('/orders/order-1/dispatch')
+      .reply(200, { ...order, status: 'dispatched', allowedActions: ['submit_pod'] });
+    deferReply(api.onGet('/dashboard'));
+    await pressButton('Dispatch');
+
+    await pressButton('Mark as dispatched');
+
+    expect(screen.getByRole('button', { name: 'Capture' })).toBeOnTheScreen();
+  });
 });
 
 describe('an unread notification behind the bell', () => {
