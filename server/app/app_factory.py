@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -47,6 +48,8 @@ API_ROUTERS = (
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Otherwise each full garbage collection stops all requests to scan the imported modules.
+    gc.freeze()
     async with open_database(app.state.settings) as session_factory:
         app.state.session_factory = session_factory
         app.state.update_listener = UpdateListener(app.state.settings)
