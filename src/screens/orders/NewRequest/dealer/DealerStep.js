@@ -14,6 +14,7 @@ import {
 import { useProducts } from '../../../../contexts/AccountContext';
 import { formatDay } from '../../../../utils/dates';
 import { parsePinCode } from '../../../../utils/identifiers';
+import { CopiedPinWarning } from '../CopiedPinWarning';
 import { resolveLine } from '../requestValues';
 import { DealerField } from './DealerField';
 
@@ -25,6 +26,7 @@ export function DealerStep({ onEditSteel, onEditSite }) {
 
   return (
     <>
+      <CopiedPinWarning />
       <SectionHeader title={t('dealers.title')} />
       <DealerField sitePinCode={pinCode} />
       <SectionHeader

@@ -2,7 +2,8 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormTextField, Notice } from '../../../../components';
+import { FormTextField } from '../../../../components';
+import { CopiedPinWarning } from '../CopiedPinWarning';
 import { styles } from '../styles';
 import { PreferredDateField } from './PreferredDateField';
 import { ProjectNameField } from './ProjectNameField';
@@ -11,11 +12,10 @@ import { SitePinField } from './SitePinField';
 export function SiteStep({ onOpenMap }) {
   const { t } = useTranslation();
   const { values, setValues } = useFormikContext();
-  const copiedAddress = values.site?.copiedAddress;
 
   // In another PIN code, the chosen dealer may not deliver and an earlier order's pin is wrong.
   function changePinCode(pinCode) {
-    const site = copiedAddress ? null : values.site;
+    const site = values.site?.copiedAddress ? null : values.site;
     setValues({ ...values, pinCode, site, dealer: null });
   }
 
@@ -29,14 +29,7 @@ export function SiteStep({ onOpenMap }) {
         autoComplete="street-address"
         multiline
       />
-      {copiedAddress && copiedAddress !== values.address ? (
-        <Notice
-          icon="alert"
-          tone="warning"
-          title={t('sitePin.addressChanged')}
-          message={t('sitePin.addressChangedAdvice', { address: copiedAddress })}
-        />
-      ) : null}
+      <CopiedPinWarning />
       <View style={styles.columns}>
         <FormTextField
           name="pinCode"
