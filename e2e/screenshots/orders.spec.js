@@ -76,8 +76,9 @@ test('drafts', async ({ app, mistri, dealer, t, saveScreenshot }) => {
   await app.tapRow('Kidwai Nagar');
   await app.tapButton(t('common.back'));
   await app.fillField(t('fields.address'), 'Plot 15, K Block, Kidwai Nagar');
-  await saveScreenshot('request-site-changed');
+  await saveScreenshot('request-site-changed', FULL_LENGTH);
   await app.tapButton(t('newRequest.submit.site'));
+  await saveScreenshot('request-dealer-site-changed');
   await app.tapButton(t('newRequest.submit.dealer'));
   await saveScreenshot('offline-draft-saved');
   await app.page.waitForTimeout(3000);
